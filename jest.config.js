@@ -1,0 +1,10 @@
+// Jest runs what needs React Native. Rules, server and sync tests use Node's own runner.
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/__tests__/app'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@rneui|@shopify|@dr.pogodin|@op-engineering|standard-navigation))',
+  ],
+};
