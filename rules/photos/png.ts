@@ -9,8 +9,9 @@ export const readPng: ContainerReader = bytes => {
   let exif: Uint8Array | undefined;
   // A chunk is its length, its type, its body and a checksum.
   for (let at = 8; ; at += 12 + view.getUint32(at)) {
-    const body = slice(bytes, at + 8, at + 8 + view.getUint32(at));
-    const type = textAt(bytes, at + 4, 4);
+    const chunk = slice(bytes, at, at + 12 + view.getUint32(at));
+    const body = chunk.subarray(8, -4);
+    const type = textAt(chunk, 4, 4);
     if (type === 'IEND') {
       return {...size, exif};
     }
