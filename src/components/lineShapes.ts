@@ -1,0 +1,92 @@
+import {
+  clamp,
+  isWithin,
+  labelSizes,
+  moved,
+  point,
+  squareTo,
+  toView,
+} from '../../rules/geometry';
+import type {Box, Label, Point, Trace, Viewport} from '../../rules/geometry';
+import {lineColors, photoColors} from '../theme/lines';
+
+type At = Point<'view'>;
+
+/** What a painter is asked to draw, in screen points. Skia and SVG draw the same shapes. */
+export type Shape =
+  | {kind: 'stroke'; runs: At[][]; color: string; width: number}
+  | {kind: 'disc'; at: At; radius: number; color: string}
+  | {kind: 'plate'; box: Box; color: string; text: string; textColor: string};
+
+/** A stroke with a dark edge, which shows on any skin. */
+export const cased = (runs: At[][], color: string, width: number): Shape[] => [
+  {kind: 'stroke', runs, color: photoColors.casing, width: width * 1.4 + 1},
+  {kind: 'stroke', runs, color, width},
+];
+
+export const dot = (at: At, radius: number, color: string): Shape[] => [
+  {kind: 'disc', at, radius: radius + 1.25, color: photoColors.dark},
+  {kind: 'disc', at, radius, color},
+];
+
+/** A line with its ticks, a ring at its age-0 end and a dot on each pin. */
+export function lineShapes(
+  {line, path, ticks}: Trace,
+  viewport: Viewport,
+  width = 2.5,
+): Shape[] {
+  const color = lineColors[line.lineType];
+  const points = path.points.map(each => toView(viewport, each));
+  const spacing = (path.length * viewport.scale) / ticks.length;
+  const crowded = spacing < 9;
+  const marks = ticks.flatMap(tick => {
+    const at = toView(viewport, tick.at);
+    const across = squareTo(tick.direction);
+    const half = labelSizes.tick * (crowded && tick.age % 5 !== 0 ? 0.7 : 1);
+    return isWithin(at, viewport.frame, half)
+      ? [[moved(at, across, -half), moved(at, across, half)]]
+      : [];
+  });
+  const tickShapes = cased(marks, color, clamp(spacing / 4, 0.6, 2));
+  const strokeShapes = cased([points], color, width);
+  const [start] = points;
+  return [
+    // Casings go first, so that a line and its ticks read as one figure.
+    ...[0, 1].flatMap(layer =>
+      [tickShapes, strokeShapes].flatMap(pair => pair[layer] ?? []),
+    ),
+    ...(start && ticks.length > 0
+      ? [...dot(start, 6, color), ...dot(start, 1.5, photoColors.dark)]
+      : []),
+    ...ticks
+      .filter(tick => tick.pinned)
+      .flatMap(tick => dot(toView(viewport, tick.at), 4, photoColors.light)),
+  ];
+}
+
+export const centreOf = ({x, y, width, height}: Box) =>
+  point<'view'>(x + width / 2, y + height / 2);
+
+/** Ages and names. A label that may stand away from its line is tied to it. */
+export function labelShapes(labels: Label[]): Shape[] {
+  const ties: Shape[] = [];
+  const plates: Shape[] = [];
+  for (const label of labels) {
+    if (label.kind !== 'moment') {
+      const own = lineColors[label.trace.line.lineType];
+      const [color, textColor] = {
+        age: [photoColors.plate, own] as const,
+        start: [own, photoColors.dark] as const,
+        name: [own, photoColors.dark] as const,
+        pin: [photoColors.light, photoColors.dark] as const,
+      }[label.kind];
+      const {box, text, anchor} = label;
+      plates.push({kind: 'plate', box, text, color, textColor});
+      if (label.kind !== 'name') {
+        const tie = label.kind === 'pin' ? photoColors.light : own;
+        ties.push(...cased([[anchor, centreOf(box)]], tie, 1));
+      }
+    }
+  }
+  return [...ties, ...plates];
+}
