@@ -145,16 +145,18 @@ export function layOutLabels<M extends Moment>(
 
   function addName(line: Line) {
     const text = shortName(line.trace.line);
-    // Past an end reads best; a zoomed line has its name wherever it is in sight.
-    [1, 0, 0.85, 0.15, 0.7, 0.3, 0.5].some(fraction => {
+    const size = textSize(text);
+    const tryAt = (fraction: number) => {
       const place = placeAt(line.trace.path, fraction);
       const side = line.outward(place.direction);
       const past = fraction ? place.direction : opposite(place.direction);
-      const ways = [...(fraction % 1 ? [] : [past]), opposite(side), side];
-      return add(line, {kind: 'name', text}, place, textSize(text), ways, {
-        gaps: [labelSizes.tick + 3, 18],
+      const ways = fraction % 1 ? [opposite(side), side] : [past];
+      return add(line, {kind: 'name', text}, place, size, ways, {
+        gaps: fraction % 1 ? [labelSizes.tick + 2] : [9, 16, 24],
       });
-    });
+    };
+    // Past an end reads best; a zoomed line has its name wherever it is in sight.
+    [1, 0, 0.85, 0.15, 0.7, 0.3, 0.5].some(tryAt);
   }
 
   const addMoments = (line: Line, urgent: boolean) =>
