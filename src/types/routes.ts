@@ -1,13 +1,20 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Hand} from '../../rules/records';
+
+export type Tabs = {
+  Clients: undefined;
+  Community: undefined;
+  Settings: undefined;
+};
 
 export type Routes = {
   SignIn: undefined;
   ServerAddress: undefined;
-  Home: undefined;
+  Home: NavigatorScreenParams<Tabs> | undefined;
   /** Without a client, the first photo creates a draft. */
-  Capture: {clientId?: string; hand?: Hand};
-  ClientEdit: {clientId?: string};
+  Capture: {clientId?: string; hand?: Hand} | undefined;
+  ClientEdit: {clientId?: string} | undefined;
   ClientDetail: {clientId: string};
   /** `age` starts a new event at that age. */
   EventEdit: {clientId: string; eventId?: string; age?: number};

@@ -1,0 +1,8 @@
+import {StateCard} from '../../components/States';
+
+export const ClientListScreen = () => (
+  <StateCard
+    icon="front-hand"
+    message="No clients yet. Capture a hand to start."
+  />
+);
