@@ -19,13 +19,11 @@ type Fixtures = {
 };
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern
   product: async ({}, provide) => {
     const product = await startProduct();
     await provide(product);
     await product.remove();
   },
-  // eslint-disable-next-line no-empty-pattern
   email: ({}, provide) => provide(`${randomUUID().slice(0, 8)}@example.com`),
   account: async ({product, email}, provide) =>
     provide(await openAccount(product, email)),

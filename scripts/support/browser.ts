@@ -11,7 +11,7 @@ import type {Product} from './product';
 export const browserOnPath = () =>
   ['chromium', 'chromium-browser', 'google-chrome']
     .flatMap(name =>
-      (process.env.PATH ?? '')
+      String(process.env.PATH)
         .split(path.delimiter)
         .map(folder => path.join(folder, name)),
     )

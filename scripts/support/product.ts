@@ -43,7 +43,13 @@ export async function startProduct(settings: Record<string, string> = {}) {
     const from = output.length;
     // Only PATH is inherited, so that nobody's real database or mail is used.
     const child = spawn(process.execPath, [serverBundle], {
-      env: {PATH: process.env.PATH, ...settings, PORT: port, DATA_DIR: dataDir},
+      env: {
+        PATH: process.env.PATH,
+        NODE_ENV: 'production',
+        ...settings,
+        PORT: port,
+        DATA_DIR: dataDir,
+      },
     });
     for (const input of [child.stdout, child.stderr]) {
       createInterface({input}).on('line', line => {
