@@ -5,6 +5,8 @@ export type Container = {
   height: number;
   /** The TIFF block that holds the EXIF tags. */
   exif?: Uint8Array;
+  /** Set for a HEIC in Display P3, as iPhones write: its decoder drops the profile. */
+  displayP3?: boolean;
 };
 
 /**

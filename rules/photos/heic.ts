@@ -73,6 +73,12 @@ function exifItemId(iinf: Uint8Array) {
   return entry && viewOf(entry.body).getUint16(4);
 }
 
+/** By the code for its primaries, or by the name in its ICC profile, which may be UTF-16. */
+const isDisplayP3 = ({type, body}: Box) =>
+  type === 'colr' &&
+  (textAt(body, 0, 6) === 'nclx\0\x0c' ||
+    textAt(body, 0, 1024).replaceAll('\0', '').includes(' P3'));
+
 /** Decoders fill the missing tiles of a cut-off HEIC with green, so every item is located. */
 export const readHeic: ContainerReader = bytes => {
   const meta = boxBody(bytes, 'meta').subarray(4);
@@ -90,6 +96,7 @@ export const readHeic: ContainerReader = bytes => {
   const exif = items.get(exifItemId(boxBody(meta, 'iinf')) ?? -1);
   return {
     ...size,
+    displayP3: properties.some(isDisplayP3),
     exif: exif?.length
       ? exif.subarray(4 + viewOf(exif).getUint32(0))
       : undefined,

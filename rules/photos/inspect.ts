@@ -1,5 +1,5 @@
 import {limits} from '../limits';
-import {type ContainerReader, textAt} from './container';
+import {type Container, type ContainerReader, textAt} from './container';
 import {type Exif, readExif} from './exif';
 import {readHeic} from './heic';
 import {readJpeg} from './jpeg';
@@ -8,7 +8,10 @@ import {readPng} from './png';
 export type PhotoFormat = 'jpeg' | 'png' | 'heic';
 export type Size = {width: number; height: number};
 /** The size is as stored, before any rotation. */
-export type PhotoFacts = Size & {format: PhotoFormat; exif: Exif};
+export type PhotoFacts = Omit<Container, 'exif'> & {
+  format: PhotoFormat;
+  exif: Exif;
+};
 export type PhotoRefusal = {code: string; message: string};
 
 export const photoRefusals = {
@@ -82,7 +85,7 @@ export function inspectPhoto(bytes: Uint8Array): PhotoFacts | PhotoRefusal {
     format === 'heic' ? limits.heicMegapixels : limits.photoMegapixels;
   return width * height > megapixels * 1e6
     ? photoRefusals.pixels
-    : {format, width, height, exif: readExif(exif)};
+    : {...container, format, exif: readExif(exif)};
 }
 
 export const isRefusal = (
