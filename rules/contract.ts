@@ -76,6 +76,8 @@ export const pullSchema = z.object({
   more: z.boolean(),
   /** The account's latest `seq`, for showing a restore's progress. */
   head: z.number(),
+  /** The account's latest `seq` in the backup that this epoch began from, else 0. */
+  restoredSeq: z.number(),
 });
 
 /** Body of a record's PUT: the fields to set, flat, and what makes it safe to repeat and merge. */
