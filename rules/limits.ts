@@ -33,6 +33,7 @@ export const limits = {
   codesPerHour: 10,
   wrongGuessesPerDay: 20,
   accessTokenMinutes: 15,
+  idleSignInDays: 365,
   accountRequestsPerMinute: 6_000,
   addressRequestsPerMinute: 600,
   linkUploadsPerHour: 60,

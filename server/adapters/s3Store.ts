@@ -1,0 +1,53 @@
+import {S3mini} from 's3mini';
+import type {Config} from '../config';
+import {Refusal} from '../refusal';
+import type {FileStore} from './fileStore';
+
+const pageSize = 1000;
+
+const orUnavailable = <T>(work: Promise<T>) =>
+  work.catch((cause: unknown) => {
+    throw new Refusal(
+      503,
+      'storage_unavailable',
+      "The server's photo storage is not answering. Try again in a moment.",
+      {cause},
+    );
+  });
+
+export function s3Store(options: NonNullable<Config['s3']>): FileStore {
+  const s3 = new S3mini({...options, requestAbortTimeout: 30_000});
+
+  async function remove(paths: string[]) {
+    const removed = await s3.deleteObjects(paths);
+    if (removed.includes(false)) {
+      throw new Error('Some objects were not deleted.');
+    }
+  }
+
+  async function removeFolder(folder: string) {
+    // Listing from the start each time needs no paging through a shrinking list.
+    for (;;) {
+      const objects = await s3.listObjects('/', `${folder}/`, pageSize);
+      if (!objects?.length) {
+        return;
+      }
+      await remove(objects.map(object => object.Key));
+    }
+  }
+
+  return {
+    async put(path, bytes) {
+      const reply = await orUnavailable(
+        s3.putObject(path, bytes, 'image/jpeg'),
+      );
+      await reply.body?.cancel();
+    },
+    async get(path) {
+      const bytes = await orUnavailable(s3.getObjectArrayBuffer(path));
+      return bytes && Buffer.from(bytes);
+    },
+    remove: paths => orUnavailable(remove(paths)),
+    removeFolder: folder => orUnavailable(removeFolder(folder)),
+  };
+}

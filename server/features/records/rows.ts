@@ -1,0 +1,99 @@
+import type {Row} from '../../../rules/contract';
+import {
+  defaultFields,
+  parents,
+  type Fields,
+  type Kind,
+} from '../../../rules/records';
+import type {Db, Tables} from '../../db/tables';
+import {notFound} from '../../refusal';
+
+export type LiveRow<K extends Kind = Kind> = Extract<Row<K>, {deleted: false}>;
+type StoredRow = Omit<Tables['records'], 'accountId' | 'parentId' | 'addedAt'>;
+
+export const toRow = <K extends Kind = Kind>(stored: StoredRow) =>
+  ({
+    kind: stored.kind,
+    id: stored.id,
+    seq: stored.seq,
+    deleted: stored.deleted === 1,
+    fields: JSON.parse(stored.fields),
+    conflicts: JSON.parse(stored.conflicts),
+  }) as Row<K>;
+
+/** The kind and id of the record that these fields belong under. */
+export function parentOf(kind: Kind, fields: object) {
+  if (!(kind in parents)) {
+    return undefined;
+  }
+  const parent = parents[kind as keyof typeof parents];
+  const id = (fields as Record<string, string | undefined>)[parent.field];
+  return id === undefined ? undefined : {kind: parent.kind, id};
+}
+
+/** A record or its tombstone; undefined if there never was one. Another account's is a 404. */
+export async function findRow<K extends Kind>(
+  db: Db,
+  accountId: string,
+  kind: K,
+  id: string,
+): Promise<Row<K> | undefined> {
+  const stored = await db
+    .selectFrom('records')
+    .selectAll()
+    .where('id', '=', id)
+    .where('kind', '=', kind as Kind)
+    .executeTakeFirst();
+  if (stored && stored.accountId !== accountId) {
+    throw notFound();
+  }
+  return stored && toRow<K>(stored);
+}
+
+/** The living records of one kind under a parent, oldest change first. */
+export async function childRows<K extends Kind>(
+  db: Db,
+  accountId: string,
+  kind: K,
+  parentId: string,
+) {
+  // Filtering by account in SQL would draw SQLite to the far larger index on it.
+  const stored = await db
+    .selectFrom('records')
+    .selectAll()
+    .where('parentId', '=', parentId)
+    .where('kind', '=', kind as Kind)
+    .orderBy('seq')
+    .execute();
+  return stored
+    .filter(each => each.accountId === accountId)
+    .map(each => toRow<K>(each) as LiveRow<K>);
+}
+
+/** The account's settings, which are the defaults until first edited. */
+export async function readProfile(
+  db: Db,
+  accountId: string,
+): Promise<Fields<'profile'>> {
+  const row = await findRow(db, accountId, 'profile', accountId);
+  return {...defaultFields('').profile, ...row?.fields};
+}
+
+/** The keys of the stored photos that a row refers to. */
+export function photoKeysOf(row: Row | undefined): string[] {
+  if (!row || row.deleted) {
+    return [];
+  }
+  switch (row.kind) {
+    case 'image':
+      return [row.fields.storageKey];
+    case 'submission':
+      return row.fields.status === 'pending' ? [row.fields.storageKey] : [];
+    case 'client':
+      return [row.fields, ...row.conflicts.map(({values}) => values)]
+        .map(values => values.facePhotoKey)
+        .filter(key => typeof key === 'string');
+    default:
+      return [];
+  }
+}

@@ -1,0 +1,74 @@
+import type {FastifyRequest} from 'fastify';
+import {z} from 'zod';
+import {limits} from '../../rules/limits';
+import {photoRefusals} from '../../rules/photos';
+import {refusePhoto, type Upload} from '../photos/prepare';
+import {Refusal} from '../refusal';
+import {parseOrRefuse} from './errors';
+
+export type FileLimit = {maxBytes: number; tooLarge(): Refusal};
+
+const photoLimit: FileLimit = {
+  maxBytes: limits.photoBytes,
+  tooLarge: () => refusePhoto(photoRefusals.bytes),
+};
+
+const malformed = (message: string) => new Refusal(400, 'invalid', message);
+
+/** A part that holds JSON, whether or not it was labelled so. */
+export const jsonPart = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess((value, context) => {
+    try {
+      return typeof value === 'string' ? JSON.parse(value) : value;
+    } catch {
+      context.addIssue('The part "record" must be JSON.');
+    }
+  }, schema);
+
+async function readParts(request: FastifyRequest, limit: FileLimit) {
+  const fields = new Map<string, unknown>();
+  let file: Upload | undefined;
+  try {
+    const parts = request.parts({
+      limits: {
+        files: 1,
+        fields: 4,
+        fileSize: limit.maxBytes,
+        fieldSize: limits.jsonBodyBytes,
+      },
+      // Going by name takes a file that came with no file name or content type.
+      isPartAFile: name => name === 'file',
+    });
+    for await (const part of parts) {
+      if (part.type === 'file') {
+        file = {bytes: await part.toBuffer(), fileName: part.filename ?? ''};
+      } else {
+        fields.set(part.fieldname, part.value);
+      }
+    }
+  } catch (error) {
+    throw (error as {code?: string}).code === 'FST_REQ_FILE_TOO_LARGE'
+      ? limit.tooLarge()
+      : malformed('The upload is incomplete or is not one file with its form.');
+  }
+  return {fields: Object.fromEntries(fields), file};
+}
+
+/** Reads a multipart body: text parts, checked against `schema`, and one part named `file`. */
+export async function readUpload<Schema extends z.ZodType>(
+  request: FastifyRequest,
+  schema: Schema,
+  limit = photoLimit,
+): Promise<{fields: z.output<Schema>; file: Upload}> {
+  const declaredBytes = Number(request.headers['content-length']);
+  if (declaredBytes > limit.maxBytes + limits.jsonBodyBytes) {
+    throw limit.tooLarge();
+  }
+  const {fields, file} = request.isMultipart()
+    ? await readParts(request, limit)
+    : {};
+  if (!file) {
+    throw malformed('Send multipart form data with a part named "file".');
+  }
+  return {fields: parseOrRefuse(schema, fields), file};
+}

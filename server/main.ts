@@ -1,0 +1,62 @@
+#!/usr/bin/env node
+import {parseArgs} from 'node:util';
+import {buildApp} from './app';
+import {readConfig, settings, type Config} from './config';
+
+const help = `Palmistry Client Records: the server and the app's browser build.
+
+Usage:
+  palmistry-records                  Start the server
+
+Settings, as environment variables:
+${Object.entries(settings)
+  .map(([name, {description}]) => `  ${name.padEnd(23)}${description}`)
+  .join('\n')}`;
+
+/** How long requests under way may take to finish once the server is told to stop. */
+const graceMs = 10_000;
+
+async function serve(config: Config) {
+  const app = await buildApp(config);
+  try {
+    await app.listen({port: config.port, host: config.host});
+  } catch (cause) {
+    await app.close();
+    const place = `HOST ${config.host}, PORT ${config.port}`;
+    throw new Error(`The server cannot listen on ${place}.`, {cause});
+  }
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.once(signal, () => {
+      setTimeout(() => app.server.closeAllConnections(), graceMs).unref();
+      app.close().catch(fail);
+    });
+  }
+  console.log(`Palmistry Client Records is running at ${app.listeningOrigin}`);
+  if (!config.mail) {
+    console.log('Mail is not set up, so sign-in codes appear here.');
+  }
+}
+
+async function main() {
+  const {values, positionals} = parseArgs({
+    options: {help: {type: 'boolean', short: 'h'}},
+    allowPositionals: true,
+  });
+  if (values.help) {
+    return console.log(help);
+  }
+  // Whatever this process writes is private to the user who runs it.
+  process.umask(0o077);
+  if (positionals.length > 0) {
+    throw new Error('Unknown command. See palmistry-records --help.');
+  }
+  await serve(readConfig(process.env));
+}
+
+function fail(error: Error) {
+  const cause = error.cause instanceof Error ? error.cause.message : '';
+  console.error(`${error.message} ${cause}`.trim());
+  process.exitCode = 1;
+}
+
+main().catch(fail);
