@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {buildSync} from 'esbuild';
+import {setUpSpeechModel} from './speech-model';
 
 const root = path.join(__dirname, '..');
 const shared = {
@@ -21,3 +22,4 @@ buildSync({
   entryPoints: ['server/photos/heicWorker.mjs'],
   outfile: 'dist/server/heicWorker.mjs',
 });
+void setUpSpeechModel(path.join(root, 'dist/speech-model'));

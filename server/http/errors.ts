@@ -50,5 +50,6 @@ export function answerError(
   if (refusal instanceof TooMany) {
     reply.header('retry-after', refusal.waitSeconds);
   }
-  reply.code(status).type('application/json').send({code, message});
+  reply.code(status).type('application/json');
+  reply.header('cache-control', 'no-store').send({code, message});
 }

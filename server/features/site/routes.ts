@@ -2,9 +2,6 @@ import fastifyStatic from '@fastify/static';
 import {z} from 'zod';
 import type {Routes} from '../../http/types';
 
-/** Files named by their content's hash never change. All others are checked on each use. */
-const hashedName = /[0-9a-f]{20,}/;
-
 /** The browser build and the health check. */
 export const siteRoutes: Routes = async app => {
   const {config, db} = app.services;
@@ -39,7 +36,8 @@ export const siteRoutes: Routes = async app => {
     },
     ({params}, reply) => {
       const file = params['*'] || 'index.html';
-      const caching = hashedName.test(file)
+      // Assets are named by their content's hash. The rest is checked on each use.
+      const caching = file.startsWith('assets/')
         ? 'public, max-age=31536000, immutable'
         : 'no-cache';
       return reply.header('cache-control', caching).sendFile(file);
