@@ -2,8 +2,10 @@ import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Recoverable} from './src/components/Recoverable';
+import {ServicesProvider} from './src/context/services';
 import {useIsDark} from './src/context/theme';
 import {Navigation} from './src/navigation';
+import {StartUp} from './src/screens/auth/StartUp';
 import {FeedbackLayer} from './src/screens/shared/FeedbackLayer';
 import {PaletteProvider} from './src/theme';
 
@@ -14,7 +16,11 @@ export default function App() {
         <PaletteProvider dark={useIsDark()}>
           <StatusBar barStyle="light-content" />
           <Recoverable>
-            <Navigation />
+            <ServicesProvider>
+              <StartUp>
+                <Navigation />
+              </StartUp>
+            </ServicesProvider>
           </Recoverable>
           <FeedbackLayer />
         </PaletteProvider>

@@ -50,6 +50,15 @@ async function bundle(overrides: BuildOptions): Promise<Files> {
   );
 }
 
+/** SQLite looks for its WebAssembly beside the worker. */
+async function databaseWorker() {
+  const files = await bundle({
+    entryPoints: {'database-worker': 'src/services/device/databaseWorker.ts'},
+  });
+  const wasm = require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm');
+  return files.set('/sqlite3.wasm', await readFile(wasm));
+}
+
 async function page(files: Files) {
   const main = (end: string) =>
     [...files.keys()].find(
@@ -89,6 +98,9 @@ async function buildWeb() {
     entryNames: 'assets/[name]-[hash]',
     splitting: true,
   });
+  (await databaseWorker()).forEach((contents, name) =>
+    files.set(name, contents),
+  );
   files.set('/index.html', await page(files));
   const all = [...files, ...(await serviceWorker(files))];
   await rm(outdir, {recursive: true, force: true});

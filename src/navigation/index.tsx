@@ -1,5 +1,10 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useSession} from '../context/session';
+import {ServerAddressScreen} from '../screens/auth/ServerAddressScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {RecoveredScreen} from '../screens/settings/RecoveredScreen';
+import {UploadsScreen} from '../screens/settings/UploadsScreen';
 import {usePalette} from '../theme';
 import type {Routes} from '../types/routes';
 import {HomeTabs} from './HomeTabs';
@@ -11,6 +16,7 @@ const Stack = createNativeStackNavigator<Routes>();
 
 export function Navigation() {
   const palette = usePalette();
+  const status = useSession(session => session.status);
   return (
     <NavigationContainer
       theme={navigationTheme(palette)}
@@ -23,11 +29,31 @@ export function Navigation() {
           ...headerLook(palette),
           headerBackButtonDisplayMode: 'minimal',
         }}>
-        <Stack.Screen
-          name="Home"
-          component={HomeTabs}
-          options={{headerShown: false}}
-        />
+        {status !== 'signedOut' && (
+          <>
+            <Stack.Screen
+              name="Home"
+              component={HomeTabs}
+              options={{headerShown: false}}
+            />
+            <Stack.Screen name="Uploads" component={UploadsScreen} />
+            <Stack.Screen name="Recovered" component={RecoveredScreen} />
+          </>
+        )}
+        {status !== 'signedIn' && (
+          <>
+            <Stack.Screen
+              name="SignIn"
+              component={SignInScreen}
+              options={{title: 'Sign In'}}
+            />
+            <Stack.Screen
+              name="ServerAddress"
+              component={ServerAddressScreen}
+              options={{title: 'Server Address'}}
+            />
+          </>
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -16,3 +16,6 @@ export function messageOf(error: unknown): string {
   const detail = error instanceof Error ? ` (${error.message})` : '';
   return `Something went wrong on this device${detail}. Try again.`;
 }
+
+export const hasCode = (error: unknown, code: string) =>
+  error instanceof Problem && error.code === code;

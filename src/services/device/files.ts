@@ -1,0 +1,48 @@
+import {
+  copyFile,
+  exists,
+  moveFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import {dataUri} from './dataUri';
+import type {PhotoFolder} from './platformTypes';
+import {makePrivateFolder, privatePath} from './privateFolder';
+
+const folder = privatePath('photos');
+const pathOf = (name: string) => `${folder}/${name}`;
+const pathFromUri = (uri: string) =>
+  decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
+async function removePath(path: string) {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
+
+/** Fills a file under another name first, so that a kill never leaves half a photo. */
+async function place(name: string, fill: (path: string) => Promise<void>) {
+  const partial = pathOf(`${name}.part`);
+  await makePrivateFolder(folder);
+  // On iOS neither copying nor moving overwrites.
+  await removePath(partial);
+  await fill(partial);
+  await removePath(pathOf(name));
+  await moveFile(partial, pathOf(name));
+}
+
+export const photos: PhotoFolder = {
+  copyIn: (name, uri) => place(name, path => copyFile(pathFromUri(uri), path)),
+  async write(name, content) {
+    const encoded = await dataUri(content);
+    const base64 = encoded.slice(encoded.indexOf(',') + 1);
+    await place(name, path => writeFile(path, base64, 'base64'));
+  },
+  uriOf: async name =>
+    (await exists(pathOf(name))) ? `file://${encodeURI(pathOf(name))}` : null,
+  remove: name => removePath(pathOf(name)),
+  clear: () => removePath(folder),
+  removeTemporary: uri => removePath(pathFromUri(uri)),
+  // React Native's FormData streams a file that is described this way.
+  formPart: async (uri, type) => ({uri, type, name: 'file'}) as unknown as Blob,
+};

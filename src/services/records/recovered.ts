@@ -1,0 +1,128 @@
+import type {EditableKind} from '../../../rules/records';
+import type {RecoveredWork} from '../../types/sync';
+import type {Editor} from './edits';
+import {
+  editablePart,
+  fileKeyOf,
+  type Operation,
+  type Values,
+} from './operations';
+import type {PhotoFiles} from './photoFiles';
+import {json, LIST, type Sql, type Store} from './store';
+
+/** Unsent work whose record was deleted on another device, gathered by client. */
+async function listRecovered(sql: Sql): Promise<RecoveredWork[]> {
+  const rows = await sql<{
+    position: number;
+    client_id: string;
+    operation: string;
+  }>('SELECT * FROM recovered ORDER BY position');
+  const groups = new Map<string, RecoveredWork>();
+  for (const row of rows) {
+    const operation = JSON.parse(row.operation) as Operation;
+    const {kind, recordId, subject} = operation;
+    const group: RecoveredWork = groups.get(row.client_id) ?? {
+      clientId: row.client_id,
+      clientName: null,
+      positions: [],
+      faceKey: null,
+      records: {client: {}, image: {}, line: {}, event: {}, profile: {}},
+    };
+    groups.set(row.client_id, group);
+    group.clientName = subject.clientName ?? group.clientName;
+    group.positions.push(row.position);
+    if (operation.type === 'face') {
+      group.faceKey = fileKeyOf(operation);
+    } else if ('fields' in operation) {
+      const records = group.records[kind] as Record<string, Values>;
+      records[recordId] = {...subject.record};
+    }
+    if (subject.photo) {
+      const photos = group.records.image as Record<string, Values>;
+      photos[subject.photo.id as string] ??= subject.photo;
+    }
+  }
+  return [...groups.values()];
+}
+
+async function forget(sql: Sql, {positions}: RecoveredWork) {
+  await sql(`DELETE FROM recovered WHERE position IN ${LIST}`, json(positions));
+}
+
+export function createRecovered(
+  store: Store,
+  editor: Editor,
+  files: PhotoFiles,
+  newId: () => string,
+) {
+  /** Copies a photo to a new key; null when this device holds no file of it. */
+  async function copyPhoto(key: string) {
+    const copy = newId();
+    return (await files.copy(key, copy)) ? copy : null;
+  }
+
+  async function saveCopies(
+    sql: Sql,
+    {records, clientName}: RecoveredWork,
+    copies: Map<string, string | null>,
+  ) {
+    const clientId = newId();
+    const add = (kind: EditableKind, id: string, values: Values) =>
+      editor.save(sql, {kind, id, fields: editablePart(kind, values)});
+    const [client = {name: clientName}] = Object.values(records.client);
+    await add('client', clientId, {...client, createdAt: undefined});
+
+    for (const [id, photo] of Object.entries(records.image)) {
+      const copy = copies.get(id);
+      if (copy) {
+        await editor.addPhoto(sql, copy, {...photo, clientId});
+      } else if (photo.notes) {
+        // With no file to show, the words are still worth keeping.
+        await add('event', newId(), {
+          clientId,
+          title: 'Notes on a deleted photo',
+          date: photo.takenAt.slice(0, 10),
+          note: photo.notes,
+        });
+      }
+    }
+    for (const line of Object.values(records.line)) {
+      const palmImageId = copies.get(line.palmImageId);
+      if (palmImageId) {
+        await add('line', newId(), {...line, palmImageId});
+      }
+    }
+    for (const event of Object.values(records.event)) {
+      await add('event', newId(), {...event, clientId});
+    }
+    return clientId;
+  }
+
+  return {
+    list: () => store.read(listRecovered),
+
+    /** Saves the work under a new client, and returns that client's id. */
+    async saveAsDraft(work: RecoveredWork) {
+      const copies = new Map<string, string | null>();
+      for (const key of Object.keys(work.records.image)) {
+        copies.set(key, await copyPhoto(key));
+      }
+      const face = work.faceKey && (await copyPhoto(work.faceKey));
+      const clientId = await store.write(async sql => {
+        const id = await saveCopies(sql, work, copies);
+        if (face) {
+          await editor.setFace(sql, id, face);
+        }
+        await forget(sql, work);
+        return id;
+      });
+      await files.sweep();
+      return clientId;
+    },
+
+    async discard(work: RecoveredWork) {
+      await store.write(sql => forget(sql, work));
+      await files.sweep();
+    },
+  };
+}

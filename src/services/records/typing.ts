@@ -1,0 +1,32 @@
+import {namedValue} from './namedValues';
+import type {Store} from './store';
+
+const slot = <Value>(key: string) => namedValue<Value>(`typing ${key}`);
+
+/** Keeps unsaved typing. Keystrokes that outrun the disk share one write. */
+export function createTyping(store: Store) {
+  const unwritten = new Map<string, unknown>();
+  let queued: Promise<void> | null = null;
+
+  const write = () =>
+    store.writeQuietly(async sql => {
+      const entries = [...unwritten];
+      unwritten.clear();
+      queued = null;
+      for (const [key, value] of entries) {
+        await slot(key).set(sql, value);
+      }
+    });
+
+  return {
+    get: <Value>(key: string) => store.read(slot<Value>(key).get),
+    /** Null discards. */
+    set(key: string, value: unknown) {
+      unwritten.set(key, value);
+      return (queued ??= write().catch((error: unknown) => {
+        queued = null;
+        throw error;
+      }));
+    },
+  };
+}
