@@ -17,6 +17,7 @@ const options = {
   format: 'esm',
   target: ['es2022', 'chrome111', 'safari17', 'firefox115'],
   publicPath: '/',
+  jsx: 'automatic',
   assetNames: 'assets/[name]-[hash]',
   chunkNames: 'assets/[name]-[hash]',
   alias: {
