@@ -26,6 +26,7 @@ export const limits = {
   clientsPerAccount: 100_000,
 
   dictationSeconds: 5 * 60,
+  dictationBytes: 30_000_000,
   intakeImages: {min: 1, max: 10},
 
   codeMinutes: 10,

@@ -39,3 +39,9 @@ export function ageRangeText(age: number) {
   const start = age - (age % RANGE_YEARS);
   return `${start}–${start + RANGE_YEARS - 1}`;
 }
+
+export const poolFilterSchema = z.object({
+  hand: handSchema.optional(),
+  lineType: z.enum(lineTypes).optional(),
+});
+export type PoolFilter = z.infer<typeof poolFilterSchema>;

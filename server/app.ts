@@ -5,11 +5,16 @@ import type {z} from 'zod';
 import {limits} from '../rules/limits';
 import type {Config} from './config';
 import {authRoutes} from './features/auth/routes';
+import {erasureRoutes} from './features/erasure/routes';
 import {fileRoutes} from './features/files/routes';
+import {intakePageRoutes} from './features/intake/pageRoutes';
+import {intakeRoutes} from './features/intake/routes';
+import {poolRoutes} from './features/pool/routes';
 import {faceRoutes} from './features/records/faceRoutes';
 import {profileRoutes} from './features/records/profileRoutes';
 import {recordRoutes} from './features/records/routes';
 import {siteRoutes} from './features/site/routes';
+import {speechRoutes} from './features/speech/routes';
 import {syncRoutes} from './features/sync/routes';
 import {startHousekeeping} from './housekeeping';
 import {answerError, parseOrRefuse} from './http/errors';
@@ -26,6 +31,11 @@ const features = [
   faceRoutes,
   fileRoutes,
   syncRoutes,
+  intakeRoutes,
+  intakePageRoutes,
+  poolRoutes,
+  speechRoutes,
+  erasureRoutes,
   siteRoutes,
 ];
 

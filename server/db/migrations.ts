@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {sql, type ColumnDefinitionBuilder, type Migration} from 'kysely';
+import {createPoolTables} from '../features/pool/tables';
 import type {Db} from './tables';
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
@@ -76,4 +77,5 @@ async function createCore(db: Db) {
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
   '001-core': {up: createCore},
+  '002-pool': {up: createPoolTables},
 };

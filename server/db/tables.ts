@@ -1,12 +1,13 @@
 import type {Kysely} from 'kysely';
 import type {Kind} from '../../rules/records';
+import type {PoolTables} from '../features/pool/tables';
 
 // Times that the server compares are milliseconds since 1970, and flags are 0 or 1,
 // so that SQLite and PostgreSQL take the same queries and give the same values.
 
 type Counter = {key: string; count: number; resetAt: number};
 
-export interface Tables {
+export interface Tables extends PoolTables {
   /** One row. The epoch changes when the store is restored from a backup. */
   store: {epoch: string};
   accounts: {

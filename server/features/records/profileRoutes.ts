@@ -6,6 +6,7 @@ import {
 } from '../../../rules/contract';
 import type {Routes} from '../../http/types';
 import {readPractitioner} from '../auth/accounts';
+import {countContributions} from '../pool/items';
 import {editRecord} from './edit';
 
 export const profileRoutes: Routes = async app => {
@@ -23,7 +24,7 @@ export const profileRoutes: Routes = async app => {
     },
     async ({accountId}) => ({
       ...(await readPractitioner(services.db, accountId)),
-      contributionCount: 0,
+      contributionCount: await countContributions(services.db, accountId),
     }),
   );
 

@@ -1,4 +1,4 @@
-import {readdirSync} from 'node:fs';
+import {existsSync, readdirSync} from 'node:fs';
 import path from 'node:path';
 
 export type SpeechModel = {
@@ -10,6 +10,9 @@ export type SpeechModel = {
 
 /** Recognises a sherpa-onnx Moonshine or Whisper model by its file names. Throws with the reason. */
 export function findSpeechModel(folder: string): SpeechModel {
+  if (!existsSync(folder)) {
+    throw new Error(`There is no speech model at ${folder}.`);
+  }
   // Sorted, a quantised "x.int8.onnx" comes before "x.onnx".
   const names = readdirSync(folder).sort();
   const has = (pattern: RegExp) => names.some(name => pattern.test(name));
