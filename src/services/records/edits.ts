@@ -5,6 +5,7 @@ import {
   wholeSchemas,
   type EditableKind,
 } from '../../../rules/records';
+import type {PalmImage} from '../../types/records';
 import {Problem} from '../../utils/problem';
 import type {Platform} from '../device/platformTypes';
 import {
@@ -167,15 +168,15 @@ export function createEditor({newId, now}: Pick<Platform, 'newId' | 'now'>) {
     sql: Sql,
     id: string,
     values: Values,
-    replaces?: {id: string; fields: Values},
+    original?: PalmImage,
   ) {
     const fields = newFields('image', values);
-    if (!replaces) {
+    if (!original) {
       await checkRoom(sql, 'image', fields);
     }
     const {width, height} = values;
     const record = {...fields, storageKey: id, width, height};
-    await queue(sql, 'image', id, record, {type: 'photo', fields, replaces});
+    await queue(sql, 'image', id, record, {type: 'photo', fields, ...(original && {replaces: original.id, base: {reference: original.reference}})});
   }
 
   /** Queues a face whose files are already in the folder, or with null its removal. */

@@ -5,7 +5,7 @@ import {Problem} from '../../utils/problem';
 import type {Platform} from '../device/platformTypes';
 import {clientsWithPhone, searchClients} from './clientList';
 import type {Editor} from './edits';
-import {editablePart, type Values} from './operations';
+import type {Values} from './operations';
 import type {PhotoFiles} from './photoFiles';
 import {
   countChildren,
@@ -94,16 +94,9 @@ export function createRecords({platform, store, editor, files}: Local) {
               'This photo has measured lines. Delete them before turning it.',
             );
           }
-          if (old.conflicts.length > 0) {
-            throw new Problem(
-              'unsettled',
-              'This photo has another version. Choose between them before turning it.',
-            );
-          }
-          const fields = editablePart('image', old);
           const {width, height} = photo;
-          const values = {...fields, reference: null, width, height};
-          await editor.addPhoto(sql, copyId, values, {id: imageId, fields});
+          const values = {...old, reference: null, width, height};
+          await editor.addPhoto(sql, copyId, values, old);
         }),
       );
       return copyId;

@@ -26,7 +26,7 @@ export type Change = {fields: Values; base?: Values; dismiss?: string[]};
 
 export type Action =
   | ({type: 'edit'; creates?: boolean} & Change)
-  | ({type: 'photo'; replaces?: {id: string; fields: Values}} & Change)
+  | ({type: 'photo'; replaces?: string} & Change)
   /** The new face's key is the operation's id. */
   | {type: 'face' | 'removeFace'; previousKey: string | null}
   | {type: 'withdraw' | 'withdrawAll' | 'delete'};

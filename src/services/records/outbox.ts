@@ -16,7 +16,7 @@ const laneOf = ({type}: Operation): Lane =>
     : 'records';
 
 export const replacedBy = (operation: Operation) =>
-  (operation.type === 'photo' && operation.replaces?.id) || null;
+  (operation.type === 'photo' && operation.replaces) || null;
 
 export async function insertOperations(
   sql: Sql,

@@ -1,4 +1,3 @@
-import equal from 'fast-deep-equal';
 import {z} from 'zod';
 import {
   recordPaths,
@@ -6,10 +5,9 @@ import {
   type DeletableKind,
 } from '../../../rules/contract';
 import {RequestProblem} from '../backend/failures';
-import {editablePart, keyOf, type Operation} from '../records/operations';
+import {keyOf, type Operation} from '../records/operations';
 import {getRecord} from '../records/queries';
 import {loadHeld} from '../records/rows';
-import type {Sql} from '../records/store';
 import type {SyncContext} from './context';
 import type {ServerRow} from './incoming';
 import {MISSING_PHOTO} from './resend';
@@ -20,19 +18,6 @@ const profileReplySchema = z.object({row: rowSchema}).transform(({row}) => row);
 
 export const urlOf = (kind: DeletableKind, id: string) =>
   `${recordPaths[kind]}/${id}`;
-
-/** A turned photo takes the old one's place only if that is still as it was copied. */
-async function replacement(sql: Sql, {replaces}: Of<'photo'>) {
-  if (!replaces) {
-    return {};
-  }
-  const [old] = await loadHeld(sql, [{kind: 'image', id: replaces.id}]);
-  const unchanged =
-    old?.fields &&
-    old.conflicts.length === 0 &&
-    equal(editablePart('image', old.fields), replaces.fields);
-  return unchanged ? {replaces: replaces.id, seen: old.seq} : {};
-}
 
 /** Puts one operation on the wire. Resolves with the record's row, where the route gives one. */
 export async function send(
@@ -56,13 +41,12 @@ export async function send(
     });
 
   async function sendPhoto(photo: Of<'photo'>) {
-    const {fields, base} = photo;
-    const [held, shown, replacing] = await store.read(
+    const {fields, base, replaces} = photo;
+    const [held, shown] = await store.read(
       async sql =>
         [
           (await loadHeld(sql, [keyOf(photo)]))[0],
           await getRecord(sql, 'image', recordId),
-          await replacement(sql, photo),
         ] as const,
     );
     if (held?.seq) {
@@ -76,7 +60,7 @@ export async function send(
     const keepOutOfPool = fields.keepOutOfPool || shown?.keepOutOfPool;
     return upload(url, fileUri, {
       ...fields,
-      ...replacing,
+      replaces,
       ...(keepOutOfPool ? {keepOutOfPool} : {}),
       base,
     });
