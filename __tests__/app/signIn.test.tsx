@@ -61,8 +61,14 @@ test('a server address is saved only once a server answers there', async () => {
 
 test('release builds take a bare host as https and refuse http', () => {
   const schema = serverAddressSchema(false);
-  expect(schema.parse('records.example.com/')).toBe('https://records.example.com');
-  expect(schema.parse('Https://example.com:8443')).toBe('https://example.com:8443');
-  expect(() => schema.parse('http://example.com')).toThrow(/must start with https/);
+  expect(schema.parse('records.example.com/')).toBe(
+    'https://records.example.com',
+  );
+  expect(schema.parse('Https://example.com:8443')).toBe(
+    'https://example.com:8443',
+  );
+  expect(() => schema.parse('http://example.com')).toThrow(
+    /must start with https/,
+  );
   expect(() => schema.parse('')).toThrow(/Enter an address/);
 });

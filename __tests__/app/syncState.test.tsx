@@ -20,7 +20,10 @@ function RecordState({route: {params}}) {
       <SyncBanner />
       {data && <SyncBadge kind={params.kind} record={data} />}
       {data && <ConflictNotice kind={params.kind} record={data} />}
-      <Button title="Remove" onPress={() => remove(params.kind, params.id, question)} />
+      <Button
+        title="Remove"
+        onPress={() => remove(params.kind, params.id, question)}
+      />
       <Button title="Leave" onPress={signOut} />
     </>
   );
@@ -85,7 +88,9 @@ test('deleting needs a connection, and asks again when the record has changed', 
   await screen.findByText(/just changed on another device/);
   expect((await here.records.get('client', id)).contextNotes).toBe('Newer');
   await press('Delete');
-  await waitFor(async () => expect(await here.records.get('client', id)).toBeNull());
+  await waitFor(async () =>
+    expect(await here.records.get('client', id)).toBeNull(),
+  );
 });
 
 test('signing out with unsent work asks, and staying loses nothing', async () => {
@@ -102,7 +107,9 @@ test('signing out with unsent work asks, and staying loses nothing', async () =>
   await press('Leave');
   await press('Sign out');
   await press('Discard and sign out');
-  await waitFor(() => expect(app.account.session.getState().status).toBe('signedOut'));
+  await waitFor(() =>
+    expect(app.account.session.getState().status).toBe('signedOut'),
+  );
   expect(await app.records.get('client', id)).toBeNull();
 });
 
@@ -131,13 +138,19 @@ test('Uploads says what waits and why, and a refused photo can be discarded', as
 
 test('recovered work can be saved as a new draft', async () => {
   const {here, there, id, note} = await twoDevices();
-  await there.sync.remove('client', id, await there.sync.prepareRemoval('client', id));
+  await there.sync.remove(
+    'client',
+    id,
+    await there.sync.prepareRemoval('client', id),
+  );
   await note(here, 'Written too late');
   const {went} = here.show(RecoveredScreen);
   await screen.findByText('Written too late');
   await press('Save as new draft');
   await waitFor(() => expect(went).toHaveLength(1));
-  expect(await here.records.get('client', went[0].params.clientId)).toMatchObject({
+  expect(
+    await here.records.get('client', went[0].params.clientId),
+  ).toMatchObject({
     name: 'Asha',
     contextNotes: 'Written too late',
   });

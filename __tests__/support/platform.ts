@@ -39,7 +39,8 @@ async function toRequest(config): Promise<Request> {
     }
   }
   const headers = {...config.headers.toJSON(true)};
-  let body = typeof config.data === 'string' ? Buffer.from(config.data) : undefined;
+  let body =
+    typeof config.data === 'string' ? Buffer.from(config.data) : undefined;
   if (config.data instanceof FormData) {
     const encoded = new Response(config.data);
     headers['Content-Type'] = encoded.headers.get('content-type');
@@ -52,11 +53,13 @@ const adapterOver =
   (network: Network): AxiosAdapter =>
   async config => {
     let abort;
-    const {status, headers, body} = await new Promise<Reply>((resolve, reject) => {
-      abort = () => reject(new Error('aborted'));
-      config.signal?.addEventListener('abort', abort);
-      toRequest(config).then(network).then(resolve, reject);
-    }).finally(() => config.signal?.removeEventListener('abort', abort));
+    const {status, headers, body} = await new Promise<Reply>(
+      (resolve, reject) => {
+        abort = () => reject(new Error('aborted'));
+        config.signal?.addEventListener('abort', abort);
+        toRequest(config).then(network).then(resolve, reject);
+      },
+    ).finally(() => config.signal?.removeEventListener('abort', abort));
     const data =
       config.responseType === 'blob'
         ? new Blob([body], {type: headers['content-type']})
@@ -170,7 +173,9 @@ export function testPlatform(disk: Disk, url: string, network = overHttp) {
         photoNames(disk).forEach(name => disk.files.delete(FOLDER + name)),
       ),
       removeTemporary: whileAlive(uri => disk.files.delete(uri)),
-      formPart: whileAlive((uri, type) => new Blob([disk.files.get(uri)], {type})),
+      formPart: whileAlive(
+        (uri, type) => new Blob([disk.files.get(uri)], {type}),
+      ),
     },
     secret: setting('secret'),
     serverAddress: setting('server', url),

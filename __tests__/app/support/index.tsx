@@ -3,7 +3,13 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {act, configure, render, screen, userEvent} from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {useFeedback} from '../../../src/context/feedback';
@@ -57,11 +63,13 @@ export async function startApp({
   }
 
   const photo = (fields = {}) => preparedPhoto(disk, tinyJpeg, fields);
-  const adder = kind => async (fields = {}) => {
-    const id = randomUUID();
-    await records.save({kind, id, fields});
-    return id;
-  };
+  const adder =
+    kind =>
+    async (fields = {}) => {
+      const id = randomUUID();
+      await records.save({kind, id, fields});
+      return id;
+    };
 
   /** Renders anything inside the app's providers. */
   const renderInside = children =>

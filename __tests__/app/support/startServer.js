@@ -10,10 +10,18 @@ module.exports = async () => {
   const folder = mkdtempSync(path.join(tmpdir(), 'palmistry-jest-'));
   const log = path.join(folder, 'log');
   const output = openSync(log, 'a');
-  const server = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
-    env: {PATH: process.env.PATH, PORT: '0', DATA_DIR: path.join(folder, 'data')},
-    stdio: ['ignore', output, output],
-  });
+  const server = spawn(
+    process.execPath,
+    ['--import', 'tsx', 'server/main.ts'],
+    {
+      env: {
+        PATH: process.env.PATH,
+        PORT: '0',
+        DATA_DIR: path.join(folder, 'data'),
+      },
+      stdio: ['ignore', output, output],
+    },
+  );
   const exited = once(server, 'exit');
   global.stopServer = async () => {
     server.kill();

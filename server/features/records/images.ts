@@ -1,7 +1,7 @@
 import {holds, pick} from '../../../rules/merge';
 import {editableSchemas} from '../../../rules/records';
 import type {PreparedPhoto} from '../../photos/prepare';
-import type {AccountWrite} from './accountWrite';
+import {recordDeleted, type AccountWrite} from './accountWrite';
 import {editRecord, type EditBody} from './edit';
 import type {LiveRow} from './rows';
 
@@ -41,9 +41,12 @@ export async function addImage(
   {width, height, takenAt, dateGuessed}: PreparedPhoto,
 ) {
   const isNew = !(await write.find('image', id));
-  const found =
+  const original =
     isNew && replaces ? await write.find('image', replaces) : undefined;
-  const original = found?.deleted === false ? found : undefined;
+  if (original?.deleted) {
+    // Its copy would bring a deleted photo back.
+    throw recordDeleted();
+  }
   const leaves =
     original && (await isSuperseded(write, original, {...edit, seen}));
   if (leaves) {

@@ -176,7 +176,14 @@ export function createEditor({newId, now}: Pick<Platform, 'newId' | 'now'>) {
     }
     const {width, height} = values;
     const record = {...fields, storageKey: id, width, height};
-    await queue(sql, 'image', id, record, {type: 'photo', fields, ...(original && {replaces: original.id, base: {reference: original.reference}})});
+    await queue(sql, 'image', id, record, {
+      type: 'photo',
+      fields,
+      ...(original && {
+        replaces: original.id,
+        base: {reference: original.reference},
+      }),
+    });
   }
 
   /** Queues a face whose files are already in the folder, or with null its removal. */
