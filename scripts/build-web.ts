@@ -102,6 +102,7 @@ async function buildWeb() {
   (await databaseWorker()).forEach((contents, name) =>
     files.set(name, contents),
   );
+  files.set('/logo.svg', await readFile('logo/logo.svg'));
   files.set('/index.html', await page(files));
   const all = [...files, ...(await serviceWorker(files))];
   await rm(outdir, {recursive: true, force: true});

@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="theme-color" content="#1976d2" />
     <title>Palmistry Client Records</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/logo.svg" type="image/svg+xml" />
     <!-- bundles -->
   </head>
   <body>
