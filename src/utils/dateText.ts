@@ -10,3 +10,7 @@ export const dateText = (partial: string) =>
 
 /** The day written in a moment, such as a photo's `takenAt`. */
 export const dayText = (moment: string) => dateText(dayOf(moment));
+
+/** The day on this device's clock, for a moment that the server may have written. */
+export const localDayText = (moment: string) =>
+  dayjs(moment).format(formats.day);

@@ -1,0 +1,76 @@
+import {useState, type ReactNode} from 'react';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {Icon, type IconName} from '../../components/Icon';
+import {usePhotoUri} from '../../context/records';
+import {sizes, usePalette} from '../../theme';
+
+type Props = {
+  storageKey: string | null;
+  /** A file to show instead, for a photo that is not saved yet. */
+  uri?: string;
+  /** Shown while there is no picture. */
+  icon?: IconName;
+  /** Left out where the control around the photo carries the name. */
+  label?: string;
+  resizeMode?: 'cover' | 'contain';
+  style: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
+
+/** A stored photo's thumbnail. */
+export function Photo({
+  storageKey,
+  uri: unsaved,
+  icon = 'front-hand',
+  label,
+  resizeMode,
+  style,
+  children,
+}: Props) {
+  const palette = usePalette();
+  const stored = usePhotoUri(storageKey, 'thumb');
+  const [broken, setBroken] = useState<string>();
+  const uri = unsaved ?? stored.data;
+  const missing = Boolean(stored.error) || (Boolean(uri) && uri === broken);
+  return (
+    <View
+      {...(label
+        ? {accessible: true, role: 'img', 'aria-label': label}
+        : {'aria-hidden': true})}
+      style={[styles.box, {backgroundColor: palette.primaryTint}, style]}>
+      {uri && !missing ? (
+        <>
+          <Image
+            source={{uri}}
+            resizeMode={resizeMode}
+            onError={() => setBroken(uri)}
+            style={styles.image}
+          />
+          {children}
+        </>
+      ) : (
+        <Icon
+          name={missing ? 'image-not-supported' : icon}
+          size={28}
+          tone="primaryText"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: sizes.rowRadius,
+  },
+  image: {position: 'absolute', width: '100%', height: '100%'},
+});
