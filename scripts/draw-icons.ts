@@ -1,12 +1,12 @@
 // Redraws the phone icons and launch images from logo/logo.svg.
 import {mkdir, readFile} from 'node:fs/promises';
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 
 const android = 'android/app/src/main/res/mipmap-xxxhdpi';
 const ios = 'ios/Palmistry/Images.xcassets';
 
-async function write(file: string, image: sharp.Sharp) {
+async function write(file: string, image: Sharp) {
   await mkdir(path.dirname(file), {recursive: true});
   await image.png({compressionLevel: 9}).toFile(file);
 }

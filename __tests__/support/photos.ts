@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 
 // Every picture is the same four quadrants, so one check tells whether it came out
 // upright, unmirrored and in the right colours: `quadrantsOf(result)` equals `upright`.
@@ -40,7 +40,7 @@ function picture(
   return sharp(Buffer.from(svg), {limitInputPixels: false});
 }
 
-const dated = (image: sharp.Sharp, {clock, offset}: Options) =>
+const dated = (image: Sharp, {clock, offset}: Options) =>
   clock
     ? image.withExif({
         IFD2: {

@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSession} from '../context/session';
 import {ServerAddressScreen} from '../screens/auth/ServerAddressScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {CaptureScreen} from '../screens/capture/CaptureScreen';
 import {RecoveredScreen} from '../screens/settings/RecoveredScreen';
 import {UploadsScreen} from '../screens/settings/UploadsScreen';
 import {usePalette} from '../theme';
@@ -35,6 +36,11 @@ export function Navigation() {
               name="Home"
               component={HomeTabs}
               options={{headerShown: false}}
+            />
+            <Stack.Screen
+              name="Capture"
+              component={CaptureScreen}
+              options={{title: 'Camera'}}
             />
             <Stack.Screen name="Uploads" component={UploadsScreen} />
             <Stack.Screen name="Recovered" component={RecoveredScreen} />

@@ -11,3 +11,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-file-system', () => require('../doubles/fileSystem'));
+jest.mock('expo-image-manipulator', () =>
+  require('../doubles/imageManipulator'),
+);
+jest.mock('react-native-image-picker', () => require('../doubles/imagePicker'));
+jest.mock('react-native-nitro-image', () => require('../doubles/nitroImage'));
+jest.mock('react-native-vision-camera', () =>
+  require('../doubles/visionCamera'),
+);

@@ -1,0 +1,93 @@
+import {Image, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {handNames} from '../../../rules/labels';
+import type {Hand} from '../../../rules/records';
+import {Button, ButtonRow} from '../../components/Button';
+import {Segments} from '../../components/Choices';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {useTask} from '../../context/feedback';
+import {usePhotoUri, useRecord} from '../../context/records';
+import {useServices} from '../../context/services';
+import {column, sizes, usePalette} from '../../theme';
+import type {SavedPhoto} from './useSavePhotos';
+
+const handOptions = [
+  {value: 'left', title: 'Left'},
+  {value: 'right', title: 'Right'},
+  {value: 'unknown', title: 'Unknown'},
+] as const;
+
+const otherHand = {left: 'right', right: 'left', unknown: 'unknown'} as const;
+
+type Props = {
+  saved: SavedPhoto;
+  onOtherHand: (hand: Hand) => void;
+  onDetails: () => void;
+  onDone: () => void;
+};
+
+/** The photo just saved, and what usually comes next. All of it is optional. */
+export function SavedPanel({saved, onOtherHand, onDetails, onDone}: Props) {
+  const palette = usePalette();
+  const {bottom} = useSafeAreaInsets();
+  const {records} = useServices();
+  const {run} = useTask('The hand was not saved');
+  const isDraft = useRecord('client', saved.clientId).data?.isDraft ?? true;
+  const hand = useRecord('image', saved.imageId).data?.hand ?? 'unknown';
+  const uri = usePhotoUri(saved.imageId, 'full').data;
+  const setHand = (chosen: Hand) =>
+    run(() =>
+      records.save({kind: 'image', id: saved.imageId, fields: {hand: chosen}}),
+    );
+
+  return (
+    <View style={[StyleSheet.absoluteFill, {backgroundColor: palette.photo}]}>
+      <View style={styles.fill}>
+        {uri && (
+          <Image
+            source={{uri}}
+            accessibilityLabel={`${handNames[hand]}, just saved`}
+            resizeMode="contain"
+            style={styles.fill}
+          />
+        )}
+      </View>
+      <View style={{backgroundColor: palette.card, paddingBottom: bottom}}>
+        <View style={styles.sheet}>
+          <View role="status" style={styles.heading}>
+            <Icon name="check-circle" tone="successText" />
+            <Text variant="title" style={styles.fill}>
+              {isDraft ? 'Saved to a draft client' : 'Photo saved'}
+            </Text>
+            <Button kind="clear" title="Done" onPress={onDone} />
+          </View>
+          <Segments
+            label="Hand"
+            hideLabel
+            options={handOptions}
+            value={hand}
+            onChange={setHand}
+          />
+          <ButtonRow>
+            <Button
+              kind="outline"
+              icon="photo-camera"
+              title="Other hand"
+              onPress={() => onOtherHand(otherHand[hand])}
+            />
+            {isDraft && (
+              <Button icon="edit" title="Add details" onPress={onDetails} />
+            )}
+          </ButtonRow>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  sheet: {...column, gap: sizes.margin, padding: sizes.padding, paddingTop: 6},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: 8},
+});

@@ -1,0 +1,57 @@
+import type {Hand} from '../../../rules/records';
+import {discardPrepared} from '../../context/camera';
+import {confirm} from '../../context/feedback';
+import {useRecord} from '../../context/records';
+import {useServices} from '../../context/services';
+import type {PreparedPhoto} from '../../types/photos';
+import {messageOf} from '../../utils/problem';
+
+export type SavedPhoto = {clientId: string; imageId: string};
+
+/** Dismissing the question keeps the photos private. */
+const askToContribute = (count: number) =>
+  confirm({
+    title: `Contribute ${count === 1 ? 'this photo' : `these ${count} photos`}?`,
+    message:
+      'This client’s palms go to the community pool. Keep a photo out if it shows a face or anything private.',
+    confirmTitle: 'Contribute',
+    cancelTitle: 'Keep out',
+  });
+
+const askToRetry = (error: unknown) =>
+  confirm({
+    title: 'The photo was not saved',
+    message: messageOf(error),
+    confirmTitle: 'Try again',
+    cancelTitle: 'Discard',
+  });
+
+/** Saves photos to a client, or without one to a new draft, and resolves with those saved. */
+export function useSavePhotos(clientId: string | undefined) {
+  const {records} = useServices();
+  const client = useRecord('client', clientId).data;
+
+  return async (photos: PreparedPhoto[], hand?: Hand) => {
+    const keepOutOfPool =
+      photos.length > 0 &&
+      client?.contributeEnabled === true &&
+      !(await askToContribute(photos.length));
+    const saved: SavedPhoto[] = [];
+    for (let photo; (photo = photos[saved.length]);) {
+      try {
+        const place = {
+          clientId: saved[0]?.clientId ?? clientId,
+          hand,
+          keepOutOfPool,
+        };
+        saved.push(await records.addPhoto(photo, place));
+      } catch (error) {
+        if (!(await askToRetry(error))) {
+          photos.slice(saved.length).forEach(discardPrepared);
+          break;
+        }
+      }
+    }
+    return saved;
+  };
+}
