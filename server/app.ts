@@ -1,4 +1,3 @@
-import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import {serializerCompiler} from 'fastify-type-provider-zod';
 import type {z} from 'zod';
@@ -20,6 +19,8 @@ import {startHousekeeping} from './housekeeping';
 import {answerError, parseOrRefuse} from './http/errors';
 import {guard} from './http/guard';
 import {addSecurityHeaders} from './http/headers';
+import {describeRoutes} from './http/openapi';
+import {acceptUploads} from './http/upload';
 import {minute} from './rates';
 import {notFound} from './refusal';
 import {openServices, type Surroundings} from './services';
@@ -67,7 +68,8 @@ export async function buildApp(
   });
 
   await addSecurityHeaders(app);
-  await app.register(multipart);
+  await acceptUploads(app);
+  await describeRoutes(app);
   app.addHook('onRequest', guard);
   for (const routes of features) {
     app.register(routes);

@@ -1,12 +1,18 @@
 #!/usr/bin/env node
 import {parseArgs} from 'node:util';
 import {buildApp} from './app';
+import {backUp} from './backup/backup';
+import {restore} from './backup/restore';
 import {readConfig, settings, type Config} from './config';
 
 const help = `Palmistry Client Records: the server and the app's browser build.
 
 Usage:
   palmistry-records                  Start the server
+  palmistry-records backup FOLDER    Copy all records and photos to a new folder.
+                                     The server can keep running.
+  palmistry-records restore FOLDER   Fill the store from a backup. Add --replace
+                                     if the store already holds accounts.
 
 Settings, as environment variables:
 ${Object.entries(settings)
@@ -37,9 +43,14 @@ async function serve(config: Config) {
   }
 }
 
+const summary = (counts: Record<string, number>) =>
+  Object.entries(counts)
+    .map(([what, count]) => `${what}: ${count}`)
+    .join(', ');
+
 async function main() {
   const {values, positionals} = parseArgs({
-    options: {help: {type: 'boolean', short: 'h'}},
+    options: {help: {type: 'boolean', short: 'h'}, replace: {type: 'boolean'}},
     allowPositionals: true,
   });
   if (values.help) {
@@ -47,10 +58,22 @@ async function main() {
   }
   // Whatever this process writes is private to the user who runs it.
   process.umask(0o077);
-  if (positionals.length > 0) {
-    throw new Error('Unknown command. See palmistry-records --help.');
+  const config = readConfig(process.env);
+  const [command, folder = ''] = positionals;
+  if (!command) {
+    await serve(config);
+  } else if (command === 'backup' && positionals.length === 2) {
+    console.log(
+      `Backed up to ${folder} (${summary(await backUp(config, folder))}).`,
+    );
+  } else if (command === 'restore' && positionals.length === 2) {
+    const restored = await restore(config, folder, values);
+    console.log(
+      `Restored (${summary(restored)}). Everyone must sign in again.`,
+    );
+  } else {
+    throw new Error(`That is not a command.\n\n${help}`);
   }
-  await serve(readConfig(process.env));
 }
 
 function fail(error: Error) {

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import type {TestContext} from 'node:test';
 import pg from 'pg';
 import {S3mini} from 's3mini';
 import {buildApp} from '../../server/app';
@@ -176,3 +177,36 @@ export async function startServer({
     },
   };
 }
+
+/** A server that stops when the test ends. */
+export async function serverFor(
+  t: TestContext,
+  options?: Parameters<typeof startServer>[0],
+) {
+  const server = await startServer(options);
+  t.after(server.close);
+  return server;
+}
+
+/** A server, and a practitioner with one client. */
+export async function practiceFor(
+  t: TestContext,
+  options?: Parameters<typeof startServer>[0],
+) {
+  const server = await serverFor(t, options);
+  const user = await server.signIn();
+  return {server, user, client: await user.addClient({name: 'Asha Rao'})};
+}
+
+/** Asserts a refusal's status, and its code or message. */
+export function refused(reply, status: number, what: string | RegExp) {
+  assert.equal(reply.status, status, JSON.stringify(reply.body));
+  if (typeof what === 'string') {
+    assert.equal(reply.body.code, what);
+  } else {
+    assert.match(reply.body.message, what);
+  }
+}
+
+export const times = <T>(count: number, make: (index: number) => T) =>
+  Promise.all(Array.from({length: count}, (_, index) => make(index)));

@@ -20,24 +20,32 @@ const startsFrame = (marker: number) =>
  * Walks the segments to the end marker. Searching for that marker would not do:
  * the EXIF thumbnail has one too, and phones append video after the real one.
  */
+export function* jpegSegments(bytes: Uint8Array) {
+  const view = viewOf(bytes);
+  let at = 2;
+  for (;;) {
+    // With no marker left this is -1, and reading there throws.
+    const start = bytes.indexOf(0xff, at);
+    const marker = view.getUint16(start) - 0xff00;
+    if (marker === endOfImage) {
+      yield {marker, start, end: start + 2};
+      return;
+    }
+    if (marker === 0xff || standsAlone(marker)) {
+      at = start + 1;
+    } else {
+      at = start + 2 + view.getUint16(start + 2);
+      yield {marker, start, end: at};
+    }
+  }
+}
+
 export const readJpeg: ContainerReader = bytes => {
   const view = viewOf(bytes);
   let size: Container | undefined;
   let exif: Uint8Array | undefined;
-  let at = 2;
-  for (;;) {
-    // With no marker left this is -1, and reading there throws.
-    at = bytes.indexOf(0xff, at);
-    const marker = view.getUint16(at) - 0xff00;
-    if (marker === endOfImage) {
-      return size ? {...size, exif} : null;
-    }
-    if (marker === 0xff || standsAlone(marker)) {
-      at += 1;
-      continue;
-    }
-    const body = at + 4;
-    at += 2 + view.getUint16(at + 2);
+  for (const {marker, start, end} of jpegSegments(bytes)) {
+    const body = start + 4;
     if (startsFrame(marker)) {
       size ??= {
         height: view.getUint16(body + 1),
@@ -47,7 +55,8 @@ export const readJpeg: ContainerReader = bytes => {
       marker === application1 &&
       textAt(bytes, body, 6) === exifHeader
     ) {
-      exif ??= bytes.subarray(body + exifHeader.length, at);
+      exif ??= bytes.subarray(body + exifHeader.length, end);
     }
   }
+  return size ? {...size, exif} : null;
 };

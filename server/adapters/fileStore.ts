@@ -10,6 +10,8 @@ export type FileStore = {
   get(path: string): Promise<Buffer | null>;
   /** Paths that are already gone are no error. */
   remove(paths: string[]): Promise<void>;
+  /** The paths under `<folder>/`. */
+  list(folder: string): Promise<string[]>;
   /** Removes every file under `<folder>/`. */
   removeFolder(folder: string): Promise<void>;
 };

@@ -1,9 +1,9 @@
-import {mkdir, open, readFile, rm} from 'node:fs/promises';
+import {mkdir, open, readdir, readFile, rm} from 'node:fs/promises';
 import path from 'node:path';
 import type {FileStore} from './fileStore';
 
 /** Flushes a file's bytes, or a folder's list of names. */
-async function flush(target: string, bytes?: Buffer) {
+export async function flush(target: string, bytes?: Buffer) {
   const handle = await open(target, bytes ? 'w' : 'r', 0o600);
   try {
     if (bytes) {
@@ -14,6 +14,15 @@ async function flush(target: string, bytes?: Buffer) {
     await handle.close();
   }
 }
+
+const ifMissing =
+  <T>(fallback: T) =>
+  (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ENOENT') {
+      throw error;
+    }
+    return fallback;
+  };
 
 export function folderStore(root: string): FileStore {
   const locate = (name: string) => path.join(root, name);
@@ -28,13 +37,11 @@ export function folderStore(root: string): FileStore {
         await Promise.all(folders.map(each => flush(each)));
       }
     },
-    get: name =>
-      readFile(locate(name)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') {
-          return null;
-        }
-        throw error;
-      }),
+    get: name => readFile(locate(name)).catch(ifMissing(null)),
+    async list(folder) {
+      const names = await readdir(locate(folder)).catch(ifMissing([]));
+      return names.map(name => `${folder}/${name}`);
+    },
     async remove(names) {
       for (const name of names) {
         await rm(locate(name), {force: true});

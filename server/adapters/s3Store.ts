@@ -3,8 +3,6 @@ import type {Config} from '../config';
 import {Refusal} from '../refusal';
 import type {FileStore} from './fileStore';
 
-const pageSize = 1000;
-
 const orUnavailable = <T>(work: Promise<T>) =>
   work.catch((cause: unknown) => {
     throw new Refusal(
@@ -25,15 +23,9 @@ export function s3Store(options: NonNullable<Config['s3']>): FileStore {
     }
   }
 
-  async function removeFolder(folder: string) {
-    // Listing from the start each time needs no paging through a shrinking list.
-    for (;;) {
-      const objects = await s3.listObjects('/', `${folder}/`, pageSize);
-      if (!objects?.length) {
-        return;
-      }
-      await remove(objects.map(object => object.Key));
-    }
+  async function list(folder: string) {
+    const objects = await s3.listObjects('/', `${folder}/`);
+    return objects?.map(object => object.Key) ?? [];
   }
 
   return {
@@ -48,6 +40,7 @@ export function s3Store(options: NonNullable<Config['s3']>): FileStore {
       return bytes && Buffer.from(bytes);
     },
     remove: paths => orUnavailable(remove(paths)),
-    removeFolder: folder => orUnavailable(removeFolder(folder)),
+    list: folder => orUnavailable(list(folder)),
+    removeFolder: folder => orUnavailable(list(folder).then(remove)),
   };
 }

@@ -11,6 +11,8 @@ export type Engine = {
   db: Db;
   /** Makes the table that is not kept durably, once the others exist. */
   prepare(): Promise<void>;
+  /** Reads the database as it is at one moment, without holding up other processes. */
+  snapshot(read: (db: Db) => Promise<void>): Promise<void>;
   /** Leaves no deleted text in the database's files. Call it outside any transaction. */
   scrub(): Promise<void>;
 };

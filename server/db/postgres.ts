@@ -22,6 +22,8 @@ export function openPostgres(connectionString: string): Engine {
           transaction,
         );
       }),
+    snapshot: read =>
+      db.transaction().setIsolationLevel('repeatable read').execute(read),
     // Autovacuum reclaims deleted rows; docs/hosting.md says what remains until then.
     scrub: async () => {},
   };

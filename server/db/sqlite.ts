@@ -41,6 +41,7 @@ export function openSqlite(file: string): Engine {
         db,
       );
     },
+    snapshot: read => db.transaction().execute(read),
     async scrub() {
       await sql`vacuum`.execute(db);
       const {rows} = await sql<{

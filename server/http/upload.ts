@@ -1,4 +1,5 @@
-import type {FastifyRequest} from 'fastify';
+import multipart, {type MultipartFile} from '@fastify/multipart';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import {limits} from '../../rules/limits';
 import {photoRefusals} from '../../rules/photos';
@@ -25,6 +26,46 @@ export const jsonPart = <Schema extends z.ZodType>(schema: Schema) =>
     }
   }, schema);
 
+/** Uploads wait for their turn in memory. Past this much, more are told to come back. */
+const mostHeldBytes = 320e6;
+const heldBy = new WeakMap<FastifyRequest, number>();
+let heldBytes = 0;
+
+export async function acceptUploads(app: FastifyInstance) {
+  await app.register(multipart);
+  app.addHook('onSend', (request, _reply, _payload, done) => {
+    heldBytes -= heldBy.get(request) ?? 0;
+    heldBy.delete(request);
+    done();
+  });
+}
+
+async function readFile(
+  request: FastifyRequest,
+  {file, filename = ''}: MultipartFile,
+  limit: FileLimit,
+): Promise<Upload> {
+  const chunks: Buffer[] = [];
+  let isBusy = false;
+  for await (const chunk of file as AsyncIterable<Buffer>) {
+    // The rest is read and dropped, since a sender hears no answer until it has finished.
+    isBusy ||= heldBytes + chunk.length > mostHeldBytes;
+    if (!isBusy) {
+      heldBytes += chunk.length;
+      heldBy.set(request, (heldBy.get(request) ?? 0) + chunk.length);
+      chunks.push(chunk);
+    }
+  }
+  if (file.truncated) {
+    throw limit.tooLarge();
+  }
+  if (isBusy) {
+    const message = 'The server is busy with uploads. Try again in a moment.';
+    throw new Refusal(503, 'busy', message);
+  }
+  return {bytes: Buffer.concat(chunks), fileName: filename};
+}
+
 async function readParts(request: FastifyRequest, limit: FileLimit) {
   const fields = new Map<string, unknown>();
   let file: Upload | undefined;
@@ -41,14 +82,14 @@ async function readParts(request: FastifyRequest, limit: FileLimit) {
     });
     for await (const part of parts) {
       if (part.type === 'file') {
-        file = {bytes: await part.toBuffer(), fileName: part.filename ?? ''};
+        file = await readFile(request, part, limit);
       } else {
         fields.set(part.fieldname, part.value);
       }
     }
   } catch (error) {
-    throw (error as {code?: string}).code === 'FST_REQ_FILE_TOO_LARGE'
-      ? limit.tooLarge()
+    throw error instanceof Refusal
+      ? error
       : malformed('The upload is incomplete or is not one file with its form.');
   }
   return {fields: Object.fromEntries(fields), file};

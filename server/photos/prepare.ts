@@ -1,7 +1,5 @@
-import path from 'node:path';
 import {Semaphore} from 'async-mutex';
-import {Piscina} from 'piscina';
-import sharp, {type Sharp} from 'sharp';
+import sharp, {type Metadata, type Sharp} from 'sharp';
 import {limits} from '../../rules/limits';
 import {
   inspectPhoto,
@@ -14,6 +12,8 @@ import {
   type TakenAt,
 } from '../../rules/photos';
 import {Refusal} from '../refusal';
+import {decodeHeic} from './heic';
+import {needsNoEncoding, withoutMetadata} from './jpeg';
 
 export type Upload = {bytes: Buffer; fileName: string};
 /** Upright sRGB JPEGs without metadata. */
@@ -26,14 +26,13 @@ sharp.cache(false);
 const megapixelsAtOnce = 30;
 const decoding = new Semaphore(megapixelsAtOnce);
 
-// The HEIC decoder blocks its thread, and gives memory back only when that thread ends.
-const heicDecoders = new Piscina<Uint8Array, Size & {data: Uint8ClampedArray}>({
-  filename: path.join(__dirname, 'heicWorker.mjs'),
-  minThreads: 0,
-  maxThreads: 2,
-  idleTimeout: 2_000,
-  execArgv: [],
-});
+const mostDecodedBytes = 500e6;
+
+/** Cheap cameras write files with harmless flaws, which sharp would refuse by default. */
+export const tolerant = {
+  failOn: 'error',
+  limitInputPixels: limits.photoMegapixels * 1e6,
+} as const;
 
 const statuses: Record<string, number> = {
   [photoRefusals.format.code]: 415,
@@ -51,23 +50,48 @@ export const toJpeg = (image: Sharp, edge: number, quality: number) =>
     .jpeg({quality})
     .toBuffer({resolveWithObject: true});
 
-async function open(bytes: Buffer, {format}: PhotoFacts) {
-  if (format === 'heic') {
-    const {data, width, height} = await heicDecoders.run(bytes);
-    return sharp(data, {raw: {width, height, channels: 4}});
+/** A progressive JPEG or interlaced PNG is decoded whole, where others stream. */
+function checkDecodedSize(photo: Metadata) {
+  const {width, height, channels, depth, format, chromaSubsampling} = photo;
+  const isWide =
+    format === 'jpeg' ? chromaSubsampling !== '4:2:0' : depth !== 'uchar';
+  const bytes = width * height * channels * (isWide ? 2 : 1);
+  if (photo.isProgressive && bytes > mostDecodedBytes) {
+    throw refusePhoto({
+      code: photoRefusals.pixels.code,
+      message:
+        'This photo is too large for a progressive or interlaced file. Save it as an ordinary JPEG.',
+    });
   }
-  return sharp(bytes, {
-    autoOrient: true,
-    failOn: 'error',
-    limitInputPixels: limits.photoMegapixels * 1e6,
-  });
+}
+
+async function encode(image: Sharp) {
+  const {data, info} = await toJpeg(image, limits.photoEdge, 90);
+  return {full: data, width: info.width, height: info.height};
+}
+
+async function normalise(bytes: Buffer, facts: PhotoFacts) {
+  if (facts.format === 'heic') {
+    return encode(await decodeHeic(bytes, facts));
+  }
+  const image = sharp(bytes, {...tolerant, autoOrient: true});
+  const metadata = await image.metadata();
+  checkDecodedSize(metadata);
+  const {width, height} = metadata;
+  // The app's own photos take this way, and lose no detail to a second encoding.
+  return needsNoEncoding(metadata)
+    ? {full: withoutMetadata(bytes), width, height}
+    : encode(image);
 }
 
 async function convert(bytes: Buffer, facts: PhotoFacts) {
-  const image = await open(bytes, facts);
-  const {data: full, info} = await toJpeg(image, limits.photoEdge, 90);
-  const {data: thumb} = await toJpeg(sharp(full), limits.thumbnailEdge, 80);
-  return {full, thumb, width: info.width, height: info.height};
+  const photo = await normalise(bytes, facts);
+  const thumb = await toJpeg(
+    sharp(photo.full, tolerant),
+    limits.thumbnailEdge,
+    80,
+  );
+  return {...photo, thumb: thumb.data};
 }
 
 /** Turns an upload into what is stored, or refuses it by naming the cause. */
@@ -85,8 +109,10 @@ export async function preparePhoto({
       () => convert(bytes, facts),
       Math.min(megapixels, megapixelsAtOnce),
     )
-    .catch(() => {
-      throw refusePhoto(photoRefusals.damaged);
+    .catch(error => {
+      throw error instanceof Refusal
+        ? error
+        : refusePhoto(photoRefusals.damaged);
     });
   return {...converted, ...takenAtOf(facts.exif, fileName)};
 }

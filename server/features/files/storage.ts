@@ -107,6 +107,7 @@ export function createStorage(db: Db, files: FileStore, jobs: Jobs) {
   return {
     stageFiles,
     removeFiles,
+    queueRemoval,
     followPhotos,
 
     /** As `stageFiles`, for a photo. `keep` gives it its key, unless that key has a photo. */
