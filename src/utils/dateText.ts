@@ -1,16 +1,21 @@
 import dayjs from 'dayjs';
-import {dayOf, firstDay, precisionOf} from '../../rules/dates';
+import {monthNames} from '../../rules/dateEntry';
+import {dateParts, dayOf} from '../../rules/dates';
 
-const formats = {day: 'D MMM YYYY', month: 'MMM YYYY', year: 'YYYY'};
-
-/** A partial date with only its known parts: "2015", "Mar 2015", "14 Mar 2015". */
-export const dateText = (partial: string) =>
-  // Noon exists on days whose midnight a clock change skips.
-  dayjs(`${firstDay(partial)}T12:00`).format(formats[precisionOf(partial)]);
+/**
+ * A partial date with only its known parts: "2015", "Mar 2015", "14 Mar 2015".
+ * No Date is made, since a time zone can skip a whole day.
+ */
+export function dateText(partial: string) {
+  const {day, month, year} = dateParts(partial);
+  return [day, month && monthNames[month - 1]?.slice(0, 3), year]
+    .filter(Boolean)
+    .join(' ');
+}
 
 /** The day written in a moment, such as a photo's `takenAt`. */
 export const dayText = (moment: string) => dateText(dayOf(moment));
 
 /** The day on this device's clock, for a moment that the server may have written. */
 export const localDayText = (moment: string) =>
-  dayjs(moment).format(formats.day);
+  dayjs(moment).format('D MMM YYYY');
