@@ -23,7 +23,7 @@ export function createServices(platform: Platform) {
     platform,
     store,
     editor: createEditor(platform),
-    files: createPhotoFiles(platform.photos, store),
+    files: createPhotoFiles(platform, store),
   };
   const send = createHttp(platform);
   const backend = createBackend(platform, send, {

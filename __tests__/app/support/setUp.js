@@ -1,4 +1,3 @@
-/* eslint-env jest */
 require('react-native-gesture-handler/jestSetup');
 
 // Screens run over the real services, on the platform that `startApp` gives them.

@@ -12,7 +12,7 @@ import type {Engine} from '../sync/engine';
 import {position} from '../sync/pull';
 
 /** Whose records the local database holds. */
-export const owner = namedValue<{id: string; email: string}>('owner');
+const owner = namedValue<{id: string; email: string}>('owner');
 
 const ERASURE_TIMEOUT = 5 * 60_000;
 
@@ -78,11 +78,13 @@ export function createAccount(parts: Parts) {
       schema: signInSchema,
     });
     await engine.stop();
-    const sameRecords =
-      !held ||
-      held.id === practitioner.id ||
-      (await wasRestored(tokens.accessToken));
-    if (!sameRecords) {
+    if (!held) {
+      // A screen that closed during the last sign-out may have saved once more.
+      await store.destroy();
+    } else if (
+      held.id !== practitioner.id &&
+      !(await wasRestored(tokens.accessToken))
+    ) {
       await wipe();
     }
     await store.writeQuietly(sql =>

@@ -110,19 +110,18 @@ export function createRecords({platform, store, editor, files}: Local) {
     },
 
     /** Takes the face from another version, whose files must be on this device. */
-    async settleFace(clientId: string, conflictId: string, faceKey: string) {
-      const key = newId();
-      await files.copy(faceKey, key);
-      await store.write(async sql => {
-        await editor.setFace(sql, clientId, key);
-        await editor.save(sql, {
-          kind: 'client',
-          id: clientId,
-          fields: {},
-          dismiss: [conflictId],
-        });
-      });
-    },
+    settleFace: (id: string, conflictId: string, faceKey: string) =>
+      files.withCopies([faceKey], copies =>
+        store.write(async sql => {
+          await editor.setFace(sql, id, copies.get(faceKey)!);
+          await editor.save(sql, {
+            kind: 'client',
+            id,
+            fields: {},
+            dismiss: [conflictId],
+          });
+        }),
+      ),
 
     /** Text that is typed but not saved yet. */
     typing: createTyping(store),

@@ -35,7 +35,10 @@ async function listRecovered(sql: Sql): Promise<RecoveredWork[]> {
       group.faceKey = fileKeyOf(operation);
     } else if ('fields' in operation) {
       const records = group.records[kind] as Record<string, Values>;
-      records[recordId] = {...subject.record};
+      records[recordId] = {
+        ...(records[recordId] ?? subject.record),
+        ...operation.fields,
+      };
     }
     if (subject.photo) {
       const photos = group.records.image as Record<string, Values>;
@@ -55,22 +58,17 @@ export function createRecovered(
   files: PhotoFiles,
   newId: () => string,
 ) {
-  /** Copies a photo to a new key; null when this device holds no file of it. */
-  async function copyPhoto(key: string) {
-    const copy = newId();
-    return (await files.copy(key, copy)) ? copy : null;
-  }
-
   async function saveCopies(
     sql: Sql,
-    {records, clientName}: RecoveredWork,
-    copies: Map<string, string | null>,
+    {records, clientName, faceKey}: RecoveredWork,
+    copies: Map<string, string>,
   ) {
     const clientId = newId();
     const add = (kind: EditableKind, id: string, values: Values) =>
       editor.save(sql, {kind, id, fields: editablePart(kind, values)});
     const [client = {name: clientName}] = Object.values(records.client);
     await add('client', clientId, {...client, createdAt: undefined});
+    await editor.setFace(sql, clientId, copies.get(faceKey ?? '') ?? null);
 
     for (const [id, photo] of Object.entries(records.image)) {
       const copy = copies.get(id);
@@ -103,19 +101,16 @@ export function createRecovered(
 
     /** Saves the work under a new client, and returns that client's id. */
     async saveAsDraft(work: RecoveredWork) {
-      const copies = new Map<string, string | null>();
-      for (const key of Object.keys(work.records.image)) {
-        copies.set(key, await copyPhoto(key));
-      }
-      const face = work.faceKey && (await copyPhoto(work.faceKey));
-      const clientId = await store.write(async sql => {
-        const id = await saveCopies(sql, work, copies);
-        if (face) {
-          await editor.setFace(sql, id, face);
-        }
-        await forget(sql, work);
-        return id;
-      });
+      const keys = [
+        ...Object.keys(work.records.image),
+        ...(work.faceKey ? [work.faceKey] : []),
+      ];
+      const clientId = await files.withCopies(keys, copies =>
+        store.write(async sql => {
+          await forget(sql, work);
+          return saveCopies(sql, work, copies);
+        }),
+      );
       await files.sweep();
       return clientId;
     },

@@ -62,7 +62,7 @@ const photoKeys = ({kind, fields, shown, conflicts}: Held) => [
   ...photoKeyIn(kind, shown),
 ];
 
-const markUnused = (sql: Sql, keys: string[]) =>
+export const markUnused = (sql: Sql, keys: string[]) =>
   sql(
     'INSERT OR IGNORE INTO unused_files SELECT value FROM json_each(?)',
     json(keys),

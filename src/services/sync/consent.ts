@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import {z} from 'zod';
+import {rowSchema} from '../../../rules/contract';
 import {Problem} from '../../utils/problem';
 import {PROFILE_ID} from '../records/operations';
 import {findOperations} from '../records/outbox';
@@ -8,7 +8,9 @@ import {enqueue} from '../records/rows';
 import type {Sql} from '../records/store';
 import type {SyncContext} from './context';
 import type {Engine} from './engine';
+import {storeRows} from './incoming';
 import {position} from './pull';
+import {unsentWork} from './uploads';
 
 const offeredPhotos = async (sql: Sql, clientId: string) =>
   (await getChildren(sql, 'image', clientId))
@@ -32,10 +34,7 @@ export function createConsent(
         1,
       );
       if (unsent.length > 0) {
-        throw new Problem(
-          'unsent_work',
-          'Some of this client’s changes have not reached the server yet. See Uploads in Settings, then try again.',
-        );
+        throw unsentWork();
       }
       if (!equal(agreed, await offeredPhotos(sql, clientId))) {
         throw new Problem(
@@ -45,13 +44,13 @@ export function createConsent(
       }
       return (await position.get(sql))?.cursor;
     });
-    await backend.request({
+    const row = await backend.request({
       method: 'PUT',
       url: `/clients/${clientId}/contribute`,
       data: {enabled: true, seen},
-      schema: z.object({}),
+      schema: rowSchema,
     });
-    await engine.pull();
+    await store.write(sql => storeRows(sql, [row]));
   }
 
   const turnOff = (clientId: string) =>

@@ -1,5 +1,4 @@
 import {rowSchema, type DeletableKind} from '../../../rules/contract';
-import {Problem} from '../../utils/problem';
 import {isRefusal} from '../backend/failures';
 import {findOperations} from '../records/outbox';
 import {getRecord} from '../records/queries';
@@ -10,6 +9,7 @@ import type {Engine} from './engine';
 import {storeRows} from './incoming';
 import {position} from './pull';
 import {urlOf} from './send';
+import {unsentWork} from './uploads';
 
 async function clientIdOf(
   sql: Sql,
@@ -26,32 +26,37 @@ async function clientIdOf(
   return (await getRecord(sql, kind, id))?.clientId;
 }
 
-/** Whether the server and this device disagree on which photos are this client's. */
-async function hasUnsentMove(sql: Sql, clientId: string) {
-  const moves = await findOperations(
+const inFamily = `record_id IN (
+  WITH RECURSIVE family(id) AS (
+    SELECT ? UNION SELECT records.id FROM records JOIN family ON parent_id = family.id
+  ) SELECT id FROM family
+)`;
+const noFailure = (which: string) =>
+  `NOT EXISTS (SELECT 1 FROM outbox WHERE record_id = op.record_id AND ${which} AND failure IS NOT NULL)`;
+
+/**
+ * Whether unsent work makes the record look other than it is on the server: an edit can
+ * hide another device's, and a move leaves it unclear whose a photo is.
+ */
+async function looksDifferent(sql: Sql, id: string) {
+  const unsent = await findOperations(
     sql,
-    `? IN (operation->>'$.base.clientId', operation->>'$.fields.clientId') AND NOT creates
-      AND NOT EXISTS (
-        SELECT 1 FROM outbox WHERE record_id = op.record_id AND creates AND failure IS NOT NULL
-      )`,
-    [clientId],
+    `(
+      ${inFamily} AND ${noFailure('true')}
+      AND EXISTS (SELECT 1 FROM records WHERE id = op.record_id AND seq > 0)
+    ) OR (
+      ? IN (operation->>'$.base.clientId', operation->>'$.fields.clientId')
+      AND NOT creates AND ${noFailure('creates')}
+    )`,
+    [id, id],
     1,
   );
-  return moves.length > 0;
+  return unsent.length > 0;
 }
 
 /** Drops the unsent work of a deleted record and of all under it. */
 async function dropWork(sql: Sql, id: string) {
-  const operations = await findOperations(
-    sql,
-    `record_id IN (
-      WITH RECURSIVE family(id) AS (
-        SELECT ? UNION
-        SELECT records.id FROM records JOIN family ON parent_id = family.id
-      ) SELECT id FROM family
-    )`,
-    [id],
-  );
+  const operations = await findOperations(sql, inFamily, [id]);
   await dequeue(sql, operations);
   await dropUnacknowledged(sql, operations);
 }
@@ -67,11 +72,8 @@ export function createDeletion(
       const clientId = await store.read(sql => clientIdOf(sql, kind, id));
       await engine.exchange(clientId ?? id);
       return store.read(async sql => {
-        if (kind === 'client' && (await hasUnsentMove(sql, id))) {
-          throw new Problem(
-            'unsent_move',
-            'A photo moved to or from this client has not reached the server yet. See Uploads in Settings, then try again.',
-          );
+        if (await looksDifferent(sql, id)) {
+          throw unsentWork();
         }
         return (await position.get(sql))?.cursor ?? 0;
       });

@@ -23,14 +23,13 @@ export function createDownloads(
       return local;
     }
     const query = size === 'thumb' ? '?size=thumb' : '';
-    const content = await backend
-      .fetchFile(`/files/${key}${query}`)
+    await files
+      .fetchInto(key, size, () => backend.fetchFile(`/files/${key}${query}`))
       .catch((error: unknown) => {
         throw isRefusal(error, 404, 410)
           ? new Problem('missing_photo', 'This photo is missing.')
           : error;
       });
-    await files.write(key, size, content);
     return (await files.uriOf(key, size))!;
   }
 

@@ -78,6 +78,10 @@ export function createPush(context: SyncContext, hooks: PushHooks) {
       if (!isRefusal(error)) {
         throw error;
       }
+      if (error.status === 410) {
+        // With the tombstone in first, the record never shows again without this edit.
+        await hooks.pull();
+      }
       await store.write(sql => recordRefusal(sql, operation, error));
     }
   }

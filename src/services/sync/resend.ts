@@ -135,7 +135,11 @@ export async function resendNewer(
   await setFailure(sql, found, null);
 }
 
-function creationSteps(held: Known): Step[] {
+function stepsForMissing(held: Known): Step[] {
+  if (held.deleted) {
+    // Its tombstone stops a device that missed the deletion from bringing it back.
+    return [{type: 'delete'}];
+  }
   const fields = editablePart(held.kind as EditableKind, held.fields ?? {});
   const change = {fields, base: unseen(fields)};
   return [
@@ -150,7 +154,7 @@ function creationSteps(held: Known): Step[] {
 /** Once the pull from zero is complete: queues every record that it did not bring. */
 export async function resendMissing(sql: Sql, editor: Editor) {
   const missing = await sql<RecordKey>(
-    'SELECT kind, id FROM records WHERE former_seq IS NOT NULL AND NOT deleted',
+    'SELECT kind, id FROM records WHERE former_seq IS NOT NULL',
   );
   const editable = missing.filter(isEditable);
   await sql(
@@ -163,7 +167,7 @@ export async function resendMissing(sql: Sql, editor: Editor) {
     await queueFirst(
       sql,
       editor,
-      batch.map(held => [held, creationSteps(held)]),
+      batch.map(held => [held, stepsForMissing(held)]),
     );
   }
   await sql(

@@ -91,13 +91,12 @@ export async function send(
     case 'delete':
       return backend.request({method: 'DELETE', url, schema});
     case 'withdraw':
-      await backend.request({
+      return backend.request({
         method: 'PUT',
         url: `${url}/contribute`,
         data: {enabled: false},
-        schema: z.object({}),
+        schema,
       });
-      return null;
     case 'withdrawAll':
       await backend.request({
         method: 'POST',

@@ -1,6 +1,7 @@
 import {eventTitle, handNames, lineName} from '../../../rules/labels';
 import type {Fields} from '../../../rules/records';
 import type {Upload} from '../../types/sync';
+import {Problem} from '../../utils/problem';
 import {creates, type Queued} from '../records/operations';
 import {dependentsOf, findOperations} from '../records/outbox';
 import {dequeue, dropUnacknowledged, setFailure} from '../records/rows';
@@ -9,6 +10,12 @@ import type {SyncContext} from './context';
 import type {Engine} from './engine';
 
 const MOST_LISTED = 100;
+
+export const unsentWork = () =>
+  new Problem(
+    'unsent_work',
+    'Some changes to this client have not reached the server yet. See Uploads in Settings, then try again.',
+  );
 
 const fixedTitles = {
   face: 'Face photo',
