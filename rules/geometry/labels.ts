@@ -29,6 +29,8 @@ export type LabelOptions<M> = {
   textOf?: (moment: M) => string | undefined;
   /** Parts of the frame that controls cover. */
   covered?: Box[];
+  /** Whether lines carry their names. */
+  named?: boolean;
 };
 
 export const textSize = (text: string): Size => ({
@@ -75,7 +77,7 @@ function strideAt(trace: Trace, index: number, scale: number): number {
 export function layOutLabels<M extends Moment>(
   traces: Trace<M>[],
   viewport: Viewport,
-  {isUrgent, textOf, covered = []}: LabelOptions<M> = {},
+  {isUrgent, textOf, covered = [], named = true}: LabelOptions<M> = {},
 ): Label<M>[] {
   const room = new Room(viewport.frame);
   const labels: Label<M>[] = [];
@@ -182,7 +184,7 @@ export function layOutLabels<M extends Moment>(
 
   lines.forEach(line => addMoments(line, true));
   lines.forEach(addKeyAges);
-  lines.forEach(addName);
+  lines.filter(() => named).forEach(addName);
   lines.forEach(addOtherAges);
   lines.forEach(line => addMoments(line, false));
   return labels;

@@ -1,6 +1,7 @@
 import type {AgeScale} from '../ageScale';
 import {ageScaleSchema} from '../ageScale';
 import type {AgeRange} from '../ages';
+import {lineName} from '../labels';
 import type {LineType, PhotoPoint} from '../records';
 import {markersOf, spanOfAges} from './markers';
 import type {Marker, Span} from './markers';
@@ -68,4 +69,28 @@ export function traceOf<M extends Moment>(
     })),
     moments: moments.flatMap(place),
   };
+}
+
+/** "life line"; a custom line's name stays as it was typed. */
+export const inSentence = (line: TracedLine) =>
+  line.label && lineName(line) === line.label
+    ? line.label
+    : lineName(line).toLowerCase();
+
+/** "25% along the life line". */
+export const alongText = (line: TracedLine, fraction: number) =>
+  `${Math.round(100 * fraction)}% along the ${inSentence(line)}`;
+
+/** Numbers the second and later lines of one name: "Life", "Life 2". */
+export function distinctNames<Line>(
+  lines: Line[],
+  nameOf: (line: Line) => string,
+) {
+  const counts = new Map<string, number>();
+  return lines.map(line => {
+    const name = nameOf(line);
+    const count = (counts.get(name) ?? 0) + 1;
+    counts.set(name, count);
+    return {line, name: count > 1 ? `${name} ${count}` : name};
+  });
 }

@@ -77,10 +77,10 @@ export const LinesOverlay = memo(function Overlay({
     traceOf(labelled ? line : {...line, timelineEnabled: false}, size),
   );
   const strokeWidth = clamp(Math.max(width, height) / 110, 1.25, 2.5);
-  const shapes = [
-    ...traces.flatMap(trace => lineShapes(trace, viewport, strokeWidth)),
-    ...(labelled ? labelShapes(layOutLabels(traces, viewport)) : []),
-  ].filter(shape => shape.kind !== 'stroke' || shape.runs.length > 0);
+  const shapes = labelShapes(
+    labelled ? layOutLabels(traces, viewport) : [],
+    traces.flatMap(trace => lineShapes(trace, viewport, strokeWidth)),
+  ).filter(shape => shape.kind !== 'stroke' || shape.runs.length > 0);
   return (
     <View aria-hidden style={styles.overlay}>
       <Svg width={width} height={height}>

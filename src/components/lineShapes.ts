@@ -67,8 +67,8 @@ export function lineShapes(
 export const centreOf = ({x, y, width, height}: Box) =>
   point<'view'>(x + width / 2, y + height / 2);
 
-/** Ages and names. A label that may stand away from its line is tied to it. */
-export function labelShapes(labels: Label[]): Shape[] {
+/** Lines with their ages and names. Each age is tied to its tick, from under the line. */
+export function labelShapes(labels: Label[], lines: Shape[]): Shape[] {
   const ties: Shape[] = [];
   const plates: Shape[] = [];
   for (const label of labels) {
@@ -88,5 +88,5 @@ export function labelShapes(labels: Label[]): Shape[] {
       }
     }
   }
-  return [...ties, ...plates];
+  return [...ties, ...lines, ...plates];
 }

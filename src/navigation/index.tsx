@@ -8,12 +8,24 @@ import {RecoveredScreen} from '../screens/settings/RecoveredScreen';
 import {UploadsScreen} from '../screens/settings/UploadsScreen';
 import {usePalette} from '../theme';
 import type {Routes} from '../types/routes';
+import {canvasScreen} from './canvasScreen';
 import {HomeTabs} from './HomeTabs';
 import {linking} from './linking';
 import {headerLook, navigationTheme} from './look';
 import {screenLayout} from './screenLayout';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+const PalmViewerScreen = canvasScreen(
+  async () =>
+    (await import('../screens/palms/PalmViewerScreen')).PalmViewerScreen,
+);
+const MeasureScreen = canvasScreen(
+  async () => (await import('../screens/palms/MeasureScreen')).MeasureScreen,
+);
+const CompareScreen = canvasScreen(
+  async () => (await import('../screens/palms/CompareScreen')).CompareScreen,
+);
 
 export function Navigation() {
   const palette = usePalette();
@@ -42,6 +54,17 @@ export function Navigation() {
               component={CaptureScreen}
               options={{title: 'Camera'}}
             />
+            <Stack.Screen
+              name="PalmViewer"
+              component={PalmViewerScreen}
+              options={{title: 'Photo'}}
+            />
+            <Stack.Screen
+              name="Measure"
+              component={MeasureScreen}
+              options={{gestureEnabled: false}}
+            />
+            <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="Uploads" component={UploadsScreen} />
             <Stack.Screen name="Recovered" component={RecoveredScreen} />
           </>

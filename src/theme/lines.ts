@@ -17,6 +17,6 @@ export const photoColors = {
   dark: '#101010',
   light: '#ffffff',
   band: 'rgba(255, 255, 255, 0.6)',
-  halo: 'rgba(255, 255, 255, 0.3)',
+  today: '#1565c0',
   highlight: '#ff9800',
 };

@@ -1,0 +1,133 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {boundsOf, wholePhoto} from '../../../rules/geometry';
+import type {Box, Size, Trace} from '../../../rules/geometry';
+import {sizes} from '../../theme';
+import {photoColors} from '../../theme/lines';
+import {Icon, type IconName} from '../Icon';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import type {ViewportControls} from './useViewport';
+
+type ToolProps = {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** Makes it a switch. */
+  on?: boolean;
+};
+
+/** A round button on the photo. */
+export const Tool = ({icon, label, on, onPress}: ToolProps) => (
+  <Touchable
+    role={on === undefined ? 'button' : 'switch'}
+    aria-checked={on}
+    aria-label={label}
+    onPress={onPress}
+    style={styles.tool}>
+    <View style={[styles.disc, on && styles.on]}>
+      <Icon
+        name={icon}
+        size={20}
+        color={on ? photoColors.dark : photoColors.light}
+      />
+    </View>
+  </Touchable>
+);
+
+export const Tools = ({children}: {children: ReactNode}) => (
+  <View style={styles.tools}>{children}</View>
+);
+
+/** The part of the frame under this many tools. */
+export const underTools = (frame: Size, count: number): Box => ({
+  x: frame.width - sizes.touch,
+  y: 0,
+  width: sizes.touch,
+  height: count * sizes.touch,
+});
+
+/** The part of the photo that holds these lines; null without any. */
+export function partWith(traces: Trace[]): Box | null {
+  const drawn = traces.filter(trace => trace.path.length > 0);
+  return drawn.length > 0
+    ? boundsOf(drawn.flatMap(trace => trace.path.points))
+    : null;
+}
+
+export const ContrastTool = (props: Pick<ToolProps, 'on' | 'onPress'>) => (
+  <Tool icon="contrast" label="Contrast" {...props} />
+);
+
+/** Goes between the whole photo and its lines, or its middle while it has none. */
+export function ZoomTool({
+  controls: {viewport, show},
+  photo,
+  traces,
+}: {
+  controls: ViewportControls;
+  photo: Size;
+  traces: Trace[];
+}) {
+  if (
+    viewport &&
+    viewport.scale > wholePhoto(photo, viewport.frame).scale * 1.01
+  ) {
+    return (
+      <Tool icon="zoom-out" label="Whole photo" onPress={() => show(null)} />
+    );
+  }
+  const [width, height] = [photo.width / 3, photo.height / 3];
+  const middle = {x: width, y: height, width, height};
+  return (
+    <Tool
+      icon="zoom-in"
+      label="Zoom in"
+      onPress={() => show(partWith(traces) ?? middle)}
+    />
+  );
+}
+
+/** A line of text on the photo, which lets touches through. */
+export const Caption = ({
+  edge,
+  children,
+}: {
+  edge: 'top' | 'bottom';
+  children: string;
+}) => (
+  <View style={[styles.caption, styles[edge]]}>
+    <Text
+      tone="onPhoto"
+      variant={edge === 'top' ? 'body' : 'caption'}
+      bold={edge === 'top'}
+      aria-live="polite">
+      {children}
+    </Text>
+  </View>
+);
+
+/** Roughly the part of the frame under a top caption. */
+export const underCaption = (text: string): Box => ({
+  x: 0,
+  y: 0,
+  width: 26 + text.length * 7,
+  height: 36,
+});
+
+const styles = StyleSheet.create({
+  tools: {position: 'absolute', top: 0, right: 0},
+  tool: {alignItems: 'center', justifyContent: 'center'},
+  disc: {padding: 8, borderRadius: 18, backgroundColor: photoColors.casing},
+  on: {backgroundColor: photoColors.light},
+  caption: {
+    position: 'absolute',
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: sizes.rowRadius,
+    backgroundColor: photoColors.casing,
+    pointerEvents: 'none',
+  },
+  top: {top: 6, left: 6, marginRight: sizes.touch},
+  bottom: {bottom: 6, alignSelf: 'center', marginHorizontal: 6},
+});

@@ -1,0 +1,180 @@
+import {
+  clamp,
+  isWithin,
+  labelSizes,
+  layOutLabels,
+  moved,
+  placeAt,
+  point,
+  squareTo,
+  textSize,
+  toView,
+} from '../../../rules/geometry';
+import type {
+  Label,
+  LabelOptions,
+  Path,
+  Point,
+  Trace,
+  Viewport,
+} from '../../../rules/geometry';
+import type {LifeMoment} from '../../../rules/moments';
+import {eventLooks} from '../../theme/eventLooks';
+import {photoColors} from '../../theme/lines';
+import type {IconName} from '../Icon';
+import {cased, centreOf, dot, labelShapes, lineShapes} from '../lineShapes';
+import type {Shape} from '../lineShapes';
+
+type At = Point<'view'>;
+export type LifeTrace = Trace<LifeMoment>;
+
+export type CanvasShape =
+  | Shape
+  | {kind: 'ring'; at: At; radius: number; width: number; color: string}
+  | {kind: 'icon'; at: At; name: IconName};
+
+export const ring = (at: At, radius: number, color: string): CanvasShape[] => [
+  {kind: 'ring', at, radius, width: 4.5, color: photoColors.casing},
+  {kind: 'ring', at, radius, width: 2, color},
+];
+
+const todayText = ({event}: LifeMoment) => (event ? undefined : 'Today');
+
+const colorOf = ({event}: LifeMoment) =>
+  event ? eventLooks[event.type].color : photoColors.today;
+
+function badgeShapes(
+  {moment, box}: Label<LifeMoment> & {kind: 'moment'},
+  highlighted: boolean,
+): CanvasShape[] {
+  const at = centreOf(box);
+  const color = colorOf(moment);
+  const radius = labelSizes.badge / 2;
+  if (!moment.event) {
+    const text = todayText(moment) ?? '';
+    return [{kind: 'plate', box, text, color, textColor: photoColors.light}];
+  }
+  return [
+    ...(highlighted ? ring(at, radius + 3, photoColors.highlight) : []),
+    {kind: 'disc', at, radius, color: photoColors.light},
+    {kind: 'disc', at, radius: radius - 1.25, color},
+    {kind: 'icon', at, name: eventLooks[moment.event.type].icon},
+  ];
+}
+
+/** Lines with their ages and events. The labels are returned too, to know what a tap hit. */
+export function drawTraces(
+  traces: LifeTrace[],
+  viewport: Viewport,
+  {
+    highlightId,
+    ...options
+  }: {highlightId?: string} & Pick<
+    LabelOptions<LifeMoment>,
+    'covered' | 'named'
+  > = {},
+) {
+  const labels = layOutLabels(traces, viewport, {
+    isUrgent: ({id, event}) =>
+      id === highlightId || (!event && traces.length === 1),
+    textOf: todayText,
+    ...options,
+  });
+  const badges = labels.filter(label => label.kind === 'moment');
+  const placed = traces.flatMap(trace => trace.moments);
+  const bands = placed
+    .filter(({band}) => band.length > 0)
+    .map(({band}) => band.map(each => toView(viewport, each)));
+  const ties = badges.map(({anchor, box}) => [anchor, centreOf(box)]);
+  const shapes: CanvasShape[] = [
+    {kind: 'stroke', runs: bands, color: photoColors.band, width: 12},
+    ...cased(ties, photoColors.light, 1.25),
+    ...labelShapes(
+      labels,
+      traces.flatMap(trace => lineShapes(trace, viewport)),
+    ),
+    ...placed.flatMap(({at, moment}): CanvasShape[] => {
+      const spot = toView(viewport, at);
+      return isWithin(spot, viewport.frame)
+        ? [
+            {kind: 'disc', at: spot, radius: 4.25, color: photoColors.light},
+            {kind: 'disc', at: spot, radius: 3, color: colorOf(moment)},
+          ]
+        : [];
+    }),
+    ...badges.flatMap(badge =>
+      badgeShapes(badge, badge.moment.id === highlightId),
+    ),
+  ];
+  return {shapes, labels};
+}
+
+/** The points of a line being edited. They are hollow, so that the crease shows through. */
+export const handleShapes = (
+  {points}: Path,
+  viewport: Viewport,
+  selected: number | null,
+): CanvasShape[] =>
+  points.flatMap((each, index) => {
+    const at = toView(viewport, each);
+    if (!isWithin(at, viewport.frame, 12)) {
+      return [];
+    }
+    return index === selected
+      ? ring(at, 10, photoColors.highlight)
+      : ring(at, 6, photoColors.light);
+  });
+
+/** The palm's width, as a bar with a stop at each end. */
+export function widthShapes(path: Path, viewport: Viewport): CanvasShape[] {
+  const ends = path.points.map(each => toView(viewport, each));
+  const across = squareTo(placeAt(path, 0.5).direction);
+  const stops = ends.map(end => [
+    moved(end, across, -7),
+    moved(end, across, 7),
+  ]);
+  return path.length > 0
+    ? cased([ends, ...stops], photoColors.light, 1.25)
+    : [];
+}
+
+/** The place being read, with its text held clear of the finger. */
+export function cursorShapes(at: At, text: string, {frame}: Viewport) {
+  const {width} = textSize(text);
+  const box = {
+    x: clamp(at.x - width / 2, 0, frame.width - width),
+    y: at.y > 80 ? at.y - 70 : at.y + 46,
+    width,
+    height: 24,
+  };
+  const color = photoColors.highlight;
+  const shapes: CanvasShape[] = [
+    ...cased([[at, centreOf(box)]], color, 2),
+    ...dot(at, 7, color),
+    {kind: 'plate', box, text, color, textColor: photoColors.dark},
+  ];
+  return isWithin(at, frame) ? shapes : [];
+}
+
+/** A magnified view of a dragged point, in the corner that the finger leaves free. */
+export function magnifierAt(
+  centre: Point<'pixel'>,
+  path: Path,
+  color: string,
+  viewport: Viewport,
+) {
+  const side = 124;
+  const finger = toView(viewport, centre);
+  const inTheWay = finger.x < side + 50 && finger.y < side + 90;
+  const frame = {width: side, height: side};
+  const view = {centre, scale: viewport.scale * 3, frame};
+  const middle = point<'view'>(side / 2, side / 2);
+  const runs = [path.points.map(each => toView(view, each))];
+  const shapes: CanvasShape[] = [
+    {kind: 'stroke', runs, color, width: 1},
+    ...ring(middle, 9, photoColors.highlight),
+    ...ring(middle, side / 2 - 1, photoColors.light),
+  ];
+  const x = inTheWay ? viewport.frame.width - side - 8 : 8;
+  return {box: {x, y: 8, ...frame}, viewport: view, shapes};
+}

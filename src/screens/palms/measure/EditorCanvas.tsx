@@ -1,0 +1,152 @@
+import {useMemo, useState} from 'react';
+import {
+  lengthPct,
+  lengthText,
+  pathOf,
+  traceOf,
+} from '../../../../rules/geometry';
+import type {Point} from '../../../../rules/geometry';
+import {fieldsOf, type LineDraft} from '../../../../rules/lineDraft';
+import {
+  Caption,
+  ContrastTool,
+  Tools,
+  underCaption,
+  underTools,
+  ZoomTool,
+} from '../../../components/canvas/CanvasControls';
+import {MarkerTargets} from '../../../components/canvas/MarkerTargets';
+import {PhotoCanvas} from '../../../components/canvas/PhotoCanvas';
+import {
+  drawTraces,
+  handleShapes,
+  magnifierAt,
+  widthShapes,
+} from '../../../components/canvas/shapes';
+import type {LifeTrace} from '../../../components/canvas/shapes';
+import type {Drag} from '../../../components/canvas/useCanvasGestures';
+import {useViewport} from '../../../components/canvas/useViewport';
+import {lineShapes} from '../../../components/lineShapes';
+import {lineColors, photoColors} from '../../../theme/lines';
+import {useCanvasPhoto, type Palm} from '../usePalm';
+import {heldAt, tappedAt, type Moved, type Tapped} from './editorTouches';
+import {hintFor, type Step} from './steps';
+
+type Props = {
+  palm: Palm;
+  /** The photo's other lines, drawn thin. */
+  others: LifeTrace[];
+  step: Step;
+  draft: LineDraft;
+  selected: number | null;
+  onTouched: (outcome: Tapped) => void;
+};
+
+/** The photo being measured. A drag stays here until it ends, so that only the canvas redraws meanwhile. */
+export function EditorCanvas({
+  palm: {image, moments},
+  others,
+  step,
+  draft: settled,
+  selected,
+  onTouched,
+}: Props) {
+  const photo = useCanvasPhoto(image);
+  const controls = useViewport(image);
+  const [contrast, setContrast] = useState(false);
+  const [dragged, setDragged] = useState<Moved | null>(null);
+  const {viewport} = controls;
+  const draft = dragged?.draft ?? settled;
+  const stage = viewport && {step, draft: settled, selected, photo, viewport};
+
+  const trace = useMemo(
+    () => traceOf(fieldsOf(draft), image, step === 'ages' ? moments : []),
+    [draft, image, step, moments],
+  );
+  const markers = useMemo(
+    () => [traceOf(fieldsOf(settled), image)],
+    [settled, image],
+  );
+  const width = pathOf(draft.reference, image);
+  const length =
+    trace.path.length > 0
+      ? lengthText(lengthPct(draft.points, draft.reference, image))
+      : '';
+  const hint = hintFor(step, draft, selected);
+  const edited = step === 'width' ? width : trace.path;
+
+  function grab(start: Point<'view'>): Drag | undefined {
+    const held = stage && heldAt(stage, start);
+    if (!held) {
+      return undefined;
+    }
+    let last: Moved | null = null;
+    if (held.index !== undefined) {
+      onTouched({select: held.index});
+    }
+    return {
+      move(to) {
+        last = held.movedTo(to);
+        setDragged(last);
+      },
+      end(kept) {
+        setDragged(null);
+        if (kept && last) {
+          onTouched({draft: last.draft});
+        }
+      },
+    };
+  }
+
+  function onTap(at: Point<'view'>) {
+    const outcome = stage && tappedAt(stage, at);
+    if (outcome) {
+      onTouched(outcome);
+    }
+  }
+
+  const shapes = viewport
+    ? [
+        ...others.flatMap(other => lineShapes(other, viewport, 1.25)),
+        ...(step === 'ages' ? [] : widthShapes(width, viewport)),
+        ...drawTraces([trace], viewport, {
+          covered: [underTools(viewport.frame, 2), underCaption(length)],
+          named: step === 'ages',
+        }).shapes,
+        ...(step === 'ages' && draft.points.length > 1
+          ? []
+          : handleShapes(edited, viewport, step === 'line' ? selected : null)),
+      ]
+    : [];
+  const color =
+    step === 'width' ? photoColors.light : lineColors[draft.lineType];
+  const magnifier =
+    viewport && dragged
+      ? magnifierAt(dragged.at, edited, color, viewport)
+      : undefined;
+
+  return (
+    <PhotoCanvas
+      {...controls}
+      {...{photo, shapes, magnifier, contrast, grab, onTap}}>
+      {viewport && (
+        <MarkerTargets traces={markers} photo={image} viewport={viewport} />
+      )}
+      {dragged ? (
+        length !== '' && <Caption edge="bottom">{length}</Caption>
+      ) : (
+        <>
+          {length !== '' && <Caption edge="top">{length}</Caption>}
+          {hint && <Caption edge="bottom">{hint}</Caption>}
+          <Tools>
+            <ContrastTool
+              on={contrast}
+              onPress={() => setContrast(!contrast)}
+            />
+            <ZoomTool controls={controls} photo={image} traces={[trace]} />
+          </Tools>
+        </>
+      )}
+    </PhotoCanvas>
+  );
+}
