@@ -59,11 +59,11 @@ export function useClientList(query: string) {
   const {records} = useServices();
   const [grown, setGrown] = useState({query, limit: PAGE});
   const limit = grown.query === query ? grown.limit : PAGE;
-  const {data, error, isPending, refetch} = useLocal<ClientSummary[]>(
-    ['clients', query, limit],
-    () => records.search(query, limit),
-    {placeholderData: keepPreviousData},
-  );
+  const {data, error, isPending, isPlaceholderData, refetch} = useLocal<
+    ClientSummary[]
+  >(['clients', query, limit], () => records.search(query, limit), {
+    placeholderData: keepPreviousData,
+  });
   const clients = data ?? noClients;
   const firstPull = useSyncStatus(
     ({restoring, problem}) => restoring === 0 && problem === null,
@@ -72,6 +72,8 @@ export function useClientList(query: string) {
     clients,
     error,
     refetch,
+    /** The clients are still those of the last query. */
+    isBehind: isPlaceholderData,
     isPending: isPending || (firstPull && clients.length === 0),
     loadMore() {
       if (clients.length >= limit) {

@@ -77,6 +77,7 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
       </View>
       {children}
       <FlatList
+        aria-busy={list.isBehind}
         data={list.clients.filter(client => client.id !== exceptId)}
         renderItem={({item}) => <ClientRow client={item} onPress={onChoose} />}
         ListEmptyComponent={nothing()}
