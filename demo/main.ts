@@ -5,7 +5,7 @@ import {demoEmail, seedDemo} from './seed';
 async function runDemo() {
   const product = await startProduct();
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void product.remove());
+    process.once(signal, product.remove);
   }
   await seedDemo(await openAccount(product, demoEmail));
   console.log(`The demo is running at ${product.url}

@@ -171,20 +171,20 @@ export function monthsBetween(from: string, to: string) {
 
 /** "3 years later", for gaps long enough to name. */
 export function gapName(from: string, to: string): string | null {
-  const years = Math.floor(monthsBetween(from, to) / 12);
+  const months = monthsBetween(from, to);
   const vague = precisionOf(from) === 'year' || precisionOf(to) === 'year';
   // 2014 and 2015 can be a day apart.
-  if (years < (vague ? 2 : 1)) {
+  if (months < (vague ? 24 : 12)) {
     return null;
   }
-  return `${vague ? 'About ' : ''}${counted(years, 'year')} later`;
+  return `${vague ? 'About ' : ''}${counted(Math.round(months / 12), 'year')} later`;
 }
 
 /** "3 years ago", "today". */
 export function timeAgo(day: string, today: string): string {
   const months = monthsBetween(day, today);
   if (months >= 1) {
-    return `${months < 12 ? counted(months, 'month') : counted(Math.floor(months / 12), 'year')} ago`;
+    return `${months < 12 ? counted(months, 'month') : counted(Math.round(months / 12), 'year')} ago`;
   }
   const days = Math.round((Date.parse(today) - Date.parse(day)) / 86_400_000);
   return days < 0

@@ -41,3 +41,10 @@ body {
     background: #121212;
   }
 }
+
+/* The navigators take screens that are out of sight out of the layout, which
+   makes their lists measure as empty and lose their place. Phones keep them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

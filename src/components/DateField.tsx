@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {DateEntry} from '../../rules/dateEntry';
+import {readDateEntry, type DateEntry} from '../../rules/dateEntry';
+import {whenText} from '../utils/dateText';
 import {IconButton} from './Button';
 import {DateWheels} from './DateWheels';
 import {FieldError, FieldLabel, Text} from './Text';
@@ -12,6 +13,7 @@ type Props = {
   onChange: (value: DateEntry) => void;
   onBlur?: () => void;
   error?: string | null;
+  /** Shown until there is a date to read back. */
   hint?: string;
 };
 
@@ -31,6 +33,8 @@ export function DateField({
   hint,
 }: Props) {
   const [picking, setPicking] = useState(false);
+  const {date} = readDateEntry(value);
+  const caption = date ? whenText(date) : hint;
   return (
     <View role="group" aria-label={label}>
       <FieldLabel>{label}</FieldLabel>
@@ -58,9 +62,9 @@ export function DateField({
         />
       </View>
       <FieldError message={error} />
-      {hint && !error ? (
+      {caption && !error ? (
         <Text variant="caption" tone="secondary" style={styles.hint}>
-          {hint}
+          {caption}
         </Text>
       ) : null}
       {picking && (

@@ -4,6 +4,10 @@ import {useSession} from '../context/session';
 import {ServerAddressScreen} from '../screens/auth/ServerAddressScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {CaptureScreen} from '../screens/capture/CaptureScreen';
+import {ClientDetailScreen} from '../screens/clients/ClientDetailScreen';
+import {ClientEditScreen} from '../screens/clients/ClientEditScreen';
+import {MovePhotoScreen} from '../screens/clients/MovePhotoScreen';
+import {EventEditScreen} from '../screens/events/EventEditScreen';
 import {RecoveredScreen} from '../screens/settings/RecoveredScreen';
 import {UploadsScreen} from '../screens/settings/UploadsScreen';
 import {usePalette} from '../theme';
@@ -48,6 +52,30 @@ export function Navigation() {
               name="Home"
               component={HomeTabs}
               options={{headerShown: false}}
+            />
+            <Stack.Screen
+              name="ClientDetail"
+              component={ClientDetailScreen}
+              options={{title: 'Client'}}
+            />
+            <Stack.Screen
+              name="ClientEdit"
+              component={ClientEditScreen}
+              options={({route}) => ({
+                title: route.params?.clientId ? 'Edit Client' : 'New Client',
+              })}
+            />
+            <Stack.Screen
+              name="EventEdit"
+              component={EventEditScreen}
+              options={({route}) => ({
+                title: route.params.eventId ? 'Life Event' : 'New Life Event',
+              })}
+            />
+            <Stack.Screen
+              name="MovePhoto"
+              component={MovePhotoScreen}
+              options={{title: 'Move Photo'}}
             />
             <Stack.Screen
               name="Capture"

@@ -6,6 +6,11 @@ import {
 import {Platform} from 'react-native';
 import type {Routes} from '../types/routes';
 
+const clientWithTabs = {
+  path: 'client/:clientId',
+  screens: {Timeline: '', Images: 'images'},
+};
+
 /**
  * Gives browsers Back and Reload. The screen goes after `/?`, since the
  * server's paths belong to the API. Addresses hold ids and never client fields.
@@ -20,7 +25,7 @@ export const linking: LinkingOptions<Routes> = {
         path: '',
         screens: {Clients: '', Community: 'community', Settings: 'settings'},
       },
-      ClientDetail: 'client/:clientId',
+      ClientDetail: clientWithTabs,
       ClientEdit: 'edit-client/:clientId?',
       EventEdit: {path: 'event/:clientId/:eventId?', parse: {age: Number}},
       PalmViewer: 'palm/:imageId',

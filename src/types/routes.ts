@@ -8,6 +8,8 @@ export type Tabs = {
   Settings: undefined;
 };
 
+export type ClientTabs = {Timeline: undefined; Images: undefined};
+
 export type Routes = {
   SignIn: undefined;
   ServerAddress: undefined;

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import {monthNames} from '../../rules/dateEntry';
-import {dateParts, dayOf} from '../../rules/dates';
+import {dateParts, dayOf, precisionOf} from '../../rules/dates';
 
 /**
  * A partial date with only its known parts: "2015", "Mar 2015", "14 Mar 2015".
@@ -12,6 +12,10 @@ export function dateText(partial: string) {
     .filter(Boolean)
     .join(' ');
 }
+
+/** The same, saying so when the day is not known. */
+export const whenText = (partial: string) =>
+  `${precisionOf(partial) === 'day' ? '' : 'Sometime in '}${dateText(partial)}`;
 
 /** The day written in a moment, such as a photo's `takenAt`. */
 export const dayText = (moment: string) => dateText(dayOf(moment));

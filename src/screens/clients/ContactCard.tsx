@@ -25,12 +25,11 @@ import {SyncBadge} from '../shared/SyncBadge';
 function facts({birthDate, dominantHand}: Client) {
   const age = ageOn(birthDate, today());
   return [
-    age && `Age ${ageText(age)}`,
-    birthDate && `Born ${dateText(birthDate)}`,
+    birthDate && age && `Age ${ageText(age)}, born ${dateText(birthDate)}`,
     dominantHand && (dominantHand === 'left' ? 'Left-handed' : 'Right-handed'),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 function ContextNotes({notes}: {notes: string}) {

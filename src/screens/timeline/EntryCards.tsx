@@ -15,7 +15,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {sizes, usePalette} from '../../theme';
 import type {LifeEvent, PalmImage} from '../../types/records';
-import {dateText} from '../../utils/dateText';
+import {dateText, whenText} from '../../utils/dateText';
 import {opening} from '../../utils/opening';
 import {PalmThumbnail} from '../shared/PalmThumbnail';
 import {SyncBadge} from '../shared/SyncBadge';
@@ -114,12 +114,12 @@ export function EventCard({
   const approximate = precisionOf(date) !== 'day';
   const title = eventTitle(event);
   const type = eventTypeNames[event.type];
-  const when = `${approximate ? 'Sometime in ' : ''}${dateText(date)}`;
+  const when = whenText(date);
   const age = ageLine(ageAtEvent(birthDate, event), birthDate, date);
   const note = opening(event.note);
   const conflict = event.conflicts.length > 0 && 'Has another version';
   return (
-    <>
+    <View style={styles.fitted}>
       <Touchable
         aria-label={[title, type !== title && type, when, age, conflict, note]
           .filter(Boolean)
@@ -155,18 +155,19 @@ export function EventCard({
           <SyncBadge kind="event" record={event} />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flex: 1,
+    flexShrink: 1,
     padding: CARD_PADDING,
     borderWidth: 1,
     borderRadius: sizes.rowRadius,
     overflow: 'hidden',
   },
+  fitted: {flexShrink: 1},
   approximate: {borderStyle: 'dashed'},
   // The slack keeps rounding from wrapping the second tile.
   tiles: {
@@ -176,5 +177,10 @@ const styles = StyleSheet.create({
     marginVertical: TILE_GAP,
     marginRight: -2,
   },
-  badge: {position: 'absolute', right: 2, bottom: 2, pointerEvents: 'box-none'},
+  badge: {
+    position: 'absolute',
+    right: 6,
+    bottom: -8,
+    pointerEvents: 'box-none',
+  },
 });
