@@ -5,6 +5,10 @@ const full = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/;
 const outage =
   /^(E[A-Z_]+|SQLITE_(BUSY|IOERR|CANTOPEN|READONLY)\w*|(08|53|57)\w{3})$/;
 
+/** The PostgreSQL driver's own errors have no code. */
+const lostConnection =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+
 const codeOf = (error: unknown) =>
   String((error as {code?: unknown} | null)?.code ?? '');
 
@@ -18,7 +22,9 @@ export function refusalFor(error: unknown): Refusal {
       "The server's disk is full. This can be saved there once it has room.",
     );
   }
-  return outage.test(code) && !code.startsWith('ERR_')
+  const isOutage =
+ (outage.test(code) && !code.startsWith('ERR_')) || (error instanceof Error && lostConnection.test(error.message));
+  return isOutage
     ? new Refusal(
         503,
         'storage_unavailable',

@@ -33,6 +33,7 @@ async function serve(config: Config) {
   }
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(signal, () => {
+      setInterval(() => app.server.closeIdleConnections(), 100).unref();
       setTimeout(() => app.server.closeAllConnections(), graceMs).unref();
       app.close().catch(fail);
     });

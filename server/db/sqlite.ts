@@ -22,17 +22,18 @@ export function openSqlite(file: string): Engine {
 
   // Kysely prepares every query anew, which costs more than running it.
   const statements = new Map<string, Sqlite.Statement>();
+  const prepareAnew = sqlite.prepare.bind(sqlite);
   function prepare(text: string) {
     if (statements.size > statementsKept) {
       statements.clear();
     }
-    const statement = statements.get(text) ?? sqlite.prepare(text);
+    const statement = statements.get(text) ?? prepareAnew(text);
     statements.set(text, statement);
     return statement;
   }
 
   const db: Engine['db'] = new Kysely({
-    dialect: new Dialect({database: {prepare, close: () => sqlite.close()}}),
+    dialect: new Dialect({database: Object.assign(sqlite, {prepare})}),
   });
   return {
     db,

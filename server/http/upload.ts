@@ -27,15 +27,19 @@ export const jsonPart = <Schema extends z.ZodType>(schema: Schema) =>
   }, schema);
 
 /** Uploads wait for their turn in memory. Past this much, more are told to come back. */
-const mostHeldBytes = 320e6;
+const mostHeldBytes = 200e6;
 const heldBy = new WeakMap<FastifyRequest, number>();
 let heldBytes = 0;
+
+function release(request: FastifyRequest) {
+  heldBytes -= heldBy.get(request) ?? 0;
+  heldBy.delete(request);
+}
 
 export async function acceptUploads(app: FastifyInstance) {
   await app.register(multipart);
   app.addHook('onSend', (request, _reply, _payload, done) => {
-    heldBytes -= heldBy.get(request) ?? 0;
-    heldBy.delete(request);
+    release(request);
     done();
   });
 }
@@ -50,7 +54,10 @@ async function readFile(
   for await (const chunk of file as AsyncIterable<Buffer>) {
     // The rest is read and dropped, since a sender hears no answer until it has finished.
     isBusy ||= heldBytes + chunk.length > mostHeldBytes;
-    if (!isBusy) {
+    if (isBusy) {
+      release(request);
+      chunks.length = 0;
+    } else {
       heldBytes += chunk.length;
       heldBy.set(request, (heldBy.get(request) ?? 0) + chunk.length);
       chunks.push(chunk);

@@ -2,6 +2,9 @@
 import decode from 'heic-decode';
 import {move, transferableSymbol, valueSymbol} from 'piscina';
 
+// The decoder prints what is wrong with a damaged file, besides throwing.
+console.log = () => {};
+
 // Display P3 and sRGB share one curve between stored values and light.
 const steps = 8191;
 const toLight = Float32Array.from({length: 256}, (_, byte) => {

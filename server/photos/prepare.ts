@@ -12,7 +12,7 @@ import {
   type TakenAt,
 } from '../../rules/photos';
 import {Refusal} from '../refusal';
-import {decodeHeic} from './heic';
+import {withHeicPixels} from './heic';
 import {needsNoEncoding, withoutMetadata} from './jpeg';
 
 export type Upload = {bytes: Buffer; fileName: string};
@@ -72,7 +72,7 @@ async function encode(image: Sharp) {
 
 async function normalise(bytes: Buffer, facts: PhotoFacts) {
   if (facts.format === 'heic') {
-    return encode(await decodeHeic(bytes, facts));
+    return withHeicPixels(bytes, facts, encode);
   }
   const image = sharp(bytes, {...tolerant, autoOrient: true});
   const metadata = await image.metadata();

@@ -38,15 +38,16 @@ export async function findRow<K extends Kind>(
   kind: K,
   id: string,
 ): Promise<Row<K> | undefined> {
-  const stored = await db
+  const sameId = await db
     .selectFrom('records')
     .selectAll()
     .where('id', '=', id)
-    .where('kind', '=', kind as Kind)
-    .executeTakeFirst();
-  if (stored && stored.accountId !== accountId) {
+    .execute();
+  const own = sameId.filter(each => each.accountId === accountId);
+  if (own.length < sameId.length && id !== accountId) {
     throw notFound();
   }
+  const stored = own.find(each => each.kind === kind);
   return stored && toRow<K>(stored);
 }
 
