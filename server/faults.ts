@@ -23,7 +23,8 @@ export function refusalFor(error: unknown): Refusal {
     );
   }
   const isOutage =
- (outage.test(code) && !code.startsWith('ERR_')) || (error instanceof Error && lostConnection.test(error.message));
+    (outage.test(code) && !code.startsWith('ERR_')) ||
+    (error instanceof Error && lostConnection.test(error.message));
   return isOutage
     ? new Refusal(
         503,

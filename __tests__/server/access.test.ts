@@ -83,7 +83,10 @@ test('no route gives or changes an account’s data without its token', async t 
             owner.link.token,
             '\xff\xd8',
           ]) {
-            assert.ok(!text.includes(word) || call.path.includes(word), `${call.path} gave away ${word}`);
+            assert.ok(
+              !text.includes(word) || call.path.includes(word),
+              `${call.path} gave away ${word}`,
+            );
           }
           assert.ok(status < 500 || name === 'POST /transcribe', text);
           if (who === server && body.code !== 'signed_out') {
