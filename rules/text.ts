@@ -18,7 +18,7 @@ export const plainText = (text: string) =>
   text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .replace(/\p{Nd}/gu, digit => String(digitValue(digit)))
+    .replace(/(?![0-9])\p{Nd}/gu, digit => String(digitValue(digit)))
     .trim();
 
 /** A number as people type or paste it; NaN when it is not one. */

@@ -1,5 +1,7 @@
+import {useRef} from 'react';
 import type {DeletableKind} from '../../rules/contract';
 import {hasCode, messageOf} from '../utils/problem';
+import {explainWait} from './explainWait';
 import {confirm, tell} from './feedback';
 import {useServices} from './services';
 
@@ -11,14 +13,22 @@ const NEEDS_CONNECTION =
 /** The whole delete flow. Resolves true when the record is gone. */
 export function useRemove() {
   const {sync} = useServices();
+  const underWay = useRef(false);
   return async function remove(
     kind: DeletableKind,
     id: string,
     {title, message}: {title: string; message: string},
   ) {
+    if (underWay.current) {
+      return false;
+    }
+    underWay.current = true;
     try {
       for (let again = false; ; again = true) {
-        const seen = await sync.prepareRemoval(kind, id);
+        const seen = await explainWait(
+          'Checking with the server…',
+          sync.prepareRemoval(kind, id),
+        );
         const agreed = await confirm({
           title,
           message: again ? `${CHANGED} ${message}` : message,
@@ -36,6 +46,8 @@ export function useRemove() {
         offline ? NEEDS_CONNECTION : messageOf(error),
       );
       return false;
+    } finally {
+      underWay.current = false;
     }
   };
 }

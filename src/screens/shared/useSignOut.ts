@@ -1,4 +1,5 @@
 import {counted} from '../../../rules/labels';
+import {explainWait} from '../../context/explainWait';
 import {confirm, tell} from '../../context/feedback';
 import {useServices} from '../../context/services';
 import {messageOf} from '../../utils/problem';
@@ -30,7 +31,9 @@ export function useSignOut() {
       return false;
     }
     // Whatever stops the sending, what is left over is asked about next.
-    await sync.flush().catch(() => {});
+    await explainWait('Sending your unsent work first…', sync.flush()).catch(
+      () => {},
+    );
     const lost = await losses();
     return (
       lost.length === 0 ||

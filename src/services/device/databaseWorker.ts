@@ -9,9 +9,24 @@ import type {SqlValue} from './platformTypes';
 let pool: SAHPoolUtil;
 let connection: Database;
 
+/** Resolves once this tab alone has the database. The lock is held until the worker ends. */
+function becomeOnlyTab(onWait: () => void) {
+  // After a reload, the page before this one takes a moment to let go.
+  const waiting = setTimeout(onWait, 1000);
+  return new Promise<void>((resolve, reject) => {
+    navigator.locks
+      .request('palmistry-database', () => {
+        clearTimeout(waiting);
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(reject);
+  });
+}
+
 const database = {
-  async start() {
-    const sqlite = await loadSqlite();
+  async start(onWait: () => void) {
+    const [sqlite] = await Promise.all([loadSqlite(), becomeOnlyTab(onWait)]);
     // By default a failure to open, say while a closing tab lets go, deletes the records.
     pool = await sqlite.installOpfsSAHPoolVfs({preserveOnInitFailure: true});
   },

@@ -4,8 +4,11 @@ const FOLDER = 'photos';
 const objectUrls = new Map<string, string>();
 
 const root = () => navigator.storage.getDirectory();
-const folder = async () =>
-  (await root()).getDirectoryHandle(FOLDER, {create: true});
+let opened: Promise<FileSystemDirectoryHandle> | undefined;
+const folder = () =>
+  (opened ??= root().then(top =>
+    top.getDirectoryHandle(FOLDER, {create: true}),
+  ));
 const contentOf = async (uri: string) => (await fetch(uri)).blob();
 
 function unlessAbsent(error: DOMException) {
@@ -54,6 +57,7 @@ export const photos: PhotoFolder = {
     )
       .removeEntry(FOLDER, {recursive: true})
       .catch(unlessAbsent);
+    opened = undefined;
   },
   removeTemporary: async uri => URL.revokeObjectURL(uri),
   formPart: async (uri, type) => new Blob([await contentOf(uri)], {type}),

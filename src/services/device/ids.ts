@@ -1,1 +1,4 @@
-export {randomUUID as newId} from 'expo-crypto';
+import {randomUUID} from 'expo-crypto';
+import {timeOrderedId} from '../../../rules/ids';
+
+export const newId = () => timeOrderedId(Date.now(), randomUUID());

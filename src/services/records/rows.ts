@@ -117,7 +117,7 @@ export async function putRecords(sql: Sql, before: Held[], after: Known[]) {
     `INSERT INTO records
       SELECT value->>0, value->>1, value->>2, value->>3, value->>4, value->>5,
         value->>6, value->>7, value->>8, value->>9, value->>10
-      FROM json_each(?) WHERE true
+      FROM jsonb_each(?) WHERE true
       ON CONFLICT DO UPDATE SET
         (seq, former_seq, deleted, visible, parent_id, added_at, conflicts, fields, shown) =
         (excluded.seq, excluded.former_seq, excluded.deleted, excluded.visible, excluded.parent_id,

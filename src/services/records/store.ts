@@ -18,6 +18,9 @@ const pragmas = [
   'locking_mode = EXCLUSIVE',
   'journal_mode = WAL',
   'synchronous = FULL',
+  'fullfsync = ON',
+  // Android gives SQLite no folder for temporary files.
+  'temp_store = MEMORY',
   'secure_delete = ON',
   'cache_size = -32000',
 ];

@@ -30,8 +30,10 @@ export function createEngine(context: SyncContext) {
     cancelNextPull();
     try {
       await pullAll(context, () => {
-        current = true;
-        push.wake();
+        if (!current) {
+          current = true;
+          push.wake();
+        }
       });
       await files.sweep();
     } catch (error) {

@@ -16,6 +16,9 @@ export type Position = {
 };
 export const position = namedValue<Position>('position');
 
+// A list that changed with every page of a restore would be slow, and hard to tap.
+const PAGES_PER_REDRAW = 20;
+
 /** Takes in everything after the cursor. `onCurrent` says that it is safe to send. */
 export async function pullAll(
   {store, editor, backend, status}: SyncContext,
@@ -53,7 +56,7 @@ export async function pullAll(
 
   let at = await store.read(position.get);
   let coming = fetchPage(at?.cursor ?? 0);
-  for (;;) {
+  for (let stored = 0; ;) {
     const page = await coming;
     if (at && at.epoch !== page.epoch) {
       at = await store.writeQuietly(sql => startEpoch(sql, page.epoch));
@@ -65,7 +68,10 @@ export async function pullAll(
     }
     const comparing: boolean = at?.comparing ?? false;
     if (!at || comparing || page.cursor !== at.cursor) {
-      at = await store.write(sql => commit(sql, page, comparing));
+      const quiet = page.more && stored++ % PAGES_PER_REDRAW !== 0;
+      at = await (quiet ? store.writeQuietly : store.write)(sql =>
+        commit(sql, page, comparing),
+      );
     }
     status.setState({restoring: page.more ? page.cursor / page.head : null});
     if (!at.comparing) {
