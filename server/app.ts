@@ -67,7 +67,7 @@ export async function buildApp(
     throw notFound();
   });
 
-  await addSecurityHeaders(app);
+  app.addHook('onRequest', addSecurityHeaders);
   await acceptUploads(app);
   await describeRoutes(app);
   app.addHook('onRequest', guard);

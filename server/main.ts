@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import './smallHeap';
 import {parseArgs} from 'node:util';
 import {buildApp} from './app';
 import {backUp} from './backup/backup';

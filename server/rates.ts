@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {prepared} from './db/prepared';
 import type {Db} from './db/tables';
 import {Refusal} from './refusal';
 
@@ -29,31 +30,43 @@ export class TooMany extends Refusal {
   }
 }
 
-/** Counts live in the database, so that several processes share one allowance. */
-export function createRates(db: Db, now: () => number) {
-  const tableFor = ({perMs}: Rate) =>
-    sql.table(perMs > minute ? 'counters' : 'briefCounters');
-  return {
-    /** Counts one action, and refuses it with 429 when it is past the limit. */
-    async count(rate: Rate) {
-      const at = now();
-      const {rows} = await sql<{count: number; resetAt: number}>`
-        insert into ${tableFor(rate)} as counter values (${rate.key}, 1, ${at + rate.perMs})
-        on conflict (key) do update set
-          count = case when counter."resetAt" > ${at} then counter.count + 1 else 1 end,
-          "resetAt" = case when counter."resetAt" > ${at} then counter."resetAt" else excluded."resetAt" end
-        returning count, "resetAt"`.execute(db);
-      const {count, resetAt} = rows[0]!;
-      if (count > rate.max) {
-        throw new TooMany(rate.message, Math.ceil((resetAt - at) / 1000));
-      }
-    },
+type Tick = {key: string; at: number; until: number};
 
-    /** Takes back an action that turned out not to count. */
-    async refund(rate: Rate) {
-      await sql`update ${tableFor(rate)} set count = count - 1 where key = ${rate.key}`.execute(
-        db,
+const queriesOn = (table: 'counters' | 'briefCounters') => ({
+  add: prepared((db, {key, at, until}: Tick) =>
+    sql<{count: number; resetAt: number}>`
+      insert into ${sql.table(table)} as counter values (${key}, 1, ${until})
+      on conflict (key) do update set
+        count = case when counter."resetAt" > ${at} then counter.count + 1 else 1 end,
+        "resetAt" = case when counter."resetAt" > ${at} then counter."resetAt" else excluded."resetAt" end
+      returning count, "resetAt"`.compile(db),
+  ),
+  subtract: (db: Db, key: string) =>
+    db
+      .updateTable(table)
+      .set(row => ({count: row('count', '-', 1)}))
+      .where('key', '=', key)
+      .execute(),
+});
+const durable = queriesOn('counters');
+const brief = queriesOn('briefCounters');
+const queriesFor = ({perMs}: Rate) => (perMs > minute ? durable : brief);
+
+/** Counts live in the database, so that several processes share one allowance. */
+export const createRates = (db: Db, now: () => number) => ({
+  /** Counts one action, and refuses it with 429 when it is past the limit. */
+  async count(rate: Rate) {
+    const at = now();
+    const tick = {key: rate.key, at, until: at + rate.perMs};
+    const [counter] = await queriesFor(rate).add(db, tick);
+    if (counter!.count > rate.max) {
+      throw new TooMany(
+        rate.message,
+        Math.ceil((counter!.resetAt - at) / 1000),
       );
-    },
-  };
-}
+    }
+  },
+
+  /** Takes back an action that turned out not to count. */
+  refund: (rate: Rate) => queriesFor(rate).subtract(db, rate.key),
+});

@@ -70,6 +70,15 @@ test(
     );
 
     await limit(1);
+    // A full file ends the whole transaction, so no write that shares it may be acknowledged.
+    const together = await Promise.allSettled(
+      ['Short', edit.contextNotes, 'Short'].map(contextNotes =>
+        server.services.write(user.id, write =>
+          write.save('client', client.id, {...client.fields, contextNotes}),
+        ),
+      ),
+    );
+    assert.ok(together.every(({reason}) => reason?.code === 'SQLITE_FULL'));
     refused(await user.put(`/clients/${client.id}`, edit), 507, 'storage_full');
     refused(
       await user.put(`/images/${randomUUID()}`, upload),

@@ -224,3 +224,28 @@ test('an account takes clients up to its limit', async t => {
   ok(await user.delete(`/clients/${client.id}`));
   await user.addClient();
 });
+
+test('of writes that share a commit, one that fails is undone alone', async t => {
+  const {server, user, client} = await practiceFor(t);
+  const outcomes = await Promise.allSettled(
+    ['First', 'Fails', 'Third'].map(name =>
+      server.services.write(user.id, async write => {
+        await write.save('client', randomUUID(), {...client.fields, name});
+        if (name === 'Fails') {
+          await write.db.insertInto('store').values({epoch: null}).execute();
+        }
+      }),
+    ),
+  );
+  assert.deepEqual(
+    outcomes.map(({status}) => status),
+    ['fulfilled', 'rejected', 'fulfilled'],
+  );
+  assert.deepEqual(
+    (await user.pullAll(client.seq)).map(({seq, fields}) => [seq, fields.name]),
+    [
+      [2, 'First'],
+      [3, 'Third'],
+    ],
+  );
+});

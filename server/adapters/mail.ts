@@ -1,4 +1,3 @@
-import {createTransport} from 'nodemailer';
 import {limits} from '../../rules/limits';
 import type {Config} from '../config';
 import {Refusal} from '../refusal';
@@ -21,10 +20,10 @@ export function mailSender({
   for (const wait of ['connection', 'greeting', 'socket']) {
     address.searchParams.set(`${wait}Timeout`, String(patience));
   }
-  const transport = createTransport(address.href);
   return async (to, code) => {
+    const {createTransport} = await import('nodemailer');
     try {
-      await transport.sendMail({
+      await createTransport(address.href).sendMail({
         from,
         to,
         subject: `${code} is your Palmistry Client Records code`,

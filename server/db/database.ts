@@ -2,7 +2,6 @@ import path from 'node:path';
 import {Migrator} from 'kysely';
 import type {Config} from '../config';
 import {migrations} from './migrations';
-import {openPostgres} from './postgres';
 import {openSqlite} from './sqlite';
 import type {Db} from './tables';
 
@@ -24,8 +23,9 @@ export async function openDatabase({
   databaseUrl,
   dataDir,
 }: Pick<Config, 'databaseUrl' | 'dataDir'>): Promise<Engine> {
+  // The driver is loaded only where it is used, for the memory that it takes.
   const engine = databaseUrl
-    ? openPostgres(databaseUrl)
+    ? (await import('./postgres')).openPostgres(databaseUrl)
     : openSqlite(sqliteFile(dataDir));
   const {error} = await new Migrator({
     db: engine.db,

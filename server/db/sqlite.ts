@@ -18,6 +18,7 @@ export function openSqlite(file: string): Engine {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
+  sqlite.pragma('wal_autocheckpoint = 4000');
   sqlite.pragma('temp_store = MEMORY');
 
   // Kysely prepares every query anew, which costs more than running it.

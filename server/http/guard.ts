@@ -1,5 +1,5 @@
-import {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyRequest} from 'fastify';
+import ipaddr from 'ipaddr.js';
 import {withCommas} from '../../rules/limits';
 import {identify} from '../features/auth/tokens';
 import {minute} from '../rates';
@@ -17,6 +17,12 @@ export type Access =
 export const signedOut = () =>
   new Refusal(401, 'signed_out', 'Sign in again to continue.');
 
+/** An IPv6 subscriber has a whole network, so only the first eight bytes count. */
+const networkOf = (address: string) =>
+  ipaddr.isValid(address)
+    ? ipaddr.process(address).toByteArray().slice(0, 8).join('.')
+    : 'unknown';
+
 /** Runs before every route, so that a new one is closed until it says otherwise. */
 export async function guard(request: FastifyRequest) {
   const {services} = request.server;
@@ -33,7 +39,7 @@ export async function guard(request: FastifyRequest) {
   const {accountRequestsPerMinute, addressRequestsPerMinute} = services.config;
   const [key, max] = caller
     ? [`account:${caller.accountId}`, accountRequestsPerMinute]
-    : [`address:${normalizeIP(request.ip ?? '')}`, addressRequestsPerMinute];
+    : [`address:${networkOf(request.ip)}`, addressRequestsPerMinute];
   const message = `The limit is ${withCommas(max)} requests a minute.`;
   await services.rates.count({key, max, perMs: minute, message});
 

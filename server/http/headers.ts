@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
-import type {FastifyInstance} from 'fastify';
+import type {onRequestHookHandler} from 'fastify';
+import helmet from 'helmet';
 
 const self = "'self'";
 
@@ -21,15 +21,19 @@ const contentPolicy = {
   frameAncestors: ["'none'"],
 };
 
-export async function addSecurityHeaders(app: FastifyInstance) {
-  await app.register(helmet, {
-    contentSecurityPolicy: {useDefaults: false, directives: contentPolicy},
-    strictTransportSecurity: {includeSubDomains: false},
-    xFrameOptions: {action: 'deny'},
-  });
+// Fastify's plugin for helmet would build this anew for each request.
+const secure = helmet({
+  contentSecurityPolicy: {useDefaults: false, directives: contentPolicy},
+  strictTransportSecurity: {includeSubDomains: false},
+  xFrameOptions: {action: 'deny'},
+});
+
+export const addSecurityHeaders: onRequestHookHandler = (
+  request,
+  reply,
+  done,
+) => {
   // Records and photos belong in the app's own storage, which signing out wipes.
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
-}
+  reply.header('cache-control', 'no-store');
+  secure(request.raw, reply.raw, () => done());
+};

@@ -19,15 +19,15 @@ const decoders = new Piscina<
 const {port1: nowhere} = new MessageChannel();
 nowhere.close();
 
-/** Lends the photo's pixels, upright and in sRGB, to `use`. They are too large to leave about. */
+/** Lends the photo's pixels, upright and in sRGB, to `work`. They are too large to leave about. */
 export async function withHeicPixels<T>(
   buffer: Buffer,
   {displayP3}: PhotoFacts,
-  use: (image: Sharp) => Promise<T>,
+  work: (image: Sharp) => Promise<T>,
 ) {
   const {data, width, height} = await decoders.run({buffer, displayP3});
   try {
-    return await use(sharp(data, {raw: {width, height, channels: 4}}));
+    return await work(sharp(data, {raw: {width, height, channels: 4}}));
   } finally {
     nowhere.postMessage(null, [data.buffer]);
   }

@@ -1,6 +1,7 @@
 import {createHash, randomBytes, randomUUID} from 'node:crypto';
 import {limits} from '../../../rules/limits';
 import {idSchema} from '../../../rules/records';
+import {prepared} from '../../db/prepared';
 import type {Tables} from '../../db/tables';
 import {day, minute} from '../../rates';
 import type {Services} from '../../services';
@@ -16,6 +17,10 @@ const lifetimes = {
 export const hashOf = (text: string) =>
   createHash('sha256').update(text).digest('base64url');
 
+const tokensByHash = prepared((db, {hash}: {hash: string}) =>
+  db.selectFrom('tokens').selectAll().where('hash', '=', hash).compile(),
+);
+
 /**
  * Whose token this is. A token begins with its account's id, so that a deleted
  * account, of which nothing else is kept, is still recognised.
@@ -25,11 +30,7 @@ export async function identify(
   text: string,
   purpose: Token['purpose'],
 ) {
-  const token = await db
-    .selectFrom('tokens')
-    .selectAll()
-    .where('hash', '=', hashOf(text))
-    .executeTakeFirst();
+  const [token] = await tokensByHash(db, {hash: hashOf(text)});
   if (token) {
     const valid = token.purpose === purpose && token.expiresAt > now();
     return valid ? ({...token, deleted: false} as const) : undefined;
@@ -83,11 +84,7 @@ export async function rotateTokens(
   now: number,
   used: Token,
 ) {
-  const stillValid = await write.db
-    .selectFrom('tokens')
-    .select('hash')
-    .where('hash', '=', used.hash)
-    .executeTakeFirst();
+  const [stillValid] = await tokensByHash(write.db, {hash: used.hash});
   if (!stillValid) {
     return undefined;
   }

@@ -1,14 +1,21 @@
 import type {Conflict, Row} from '../../../rules/contract';
 import type {Fields, Kind} from '../../../rules/records';
-import type {Db, Tables} from '../../db/tables';
+import type {Transact} from '../../db/sharedCommits';
+import type {Db} from '../../db/tables';
 import {accountDeleted, notFound, Refusal} from '../../refusal';
+import {
+  insertOperation,
+  insertRecord,
+  lockAccount,
+  updateAccount,
+  updateRecord,
+  type Account,
+} from './queries';
 import {childRows, findRow, parentOf, type LiveRow} from './rows';
 
 export type Change = {before: Row | undefined; after: Row};
 /** Told of each record's change inside its transaction. Throwing undoes the whole write. */
 export type Follower = (write: AccountWrite, change: Change) => Promise<void>;
-
-type Account = Pick<Tables['accounts'], 'id' | 'seq' | 'clientCount'>;
 
 export const recordDeleted = () =>
   new Refusal(410, 'deleted', 'This record has been deleted.');
@@ -78,12 +85,8 @@ export class AccountWrite {
     if (!opId) {
       return true;
     }
-    const {numInsertedOrUpdatedRows} = await this.db
-      .insertInto('operations')
-      .values({accountId: this.accountId, opId})
-      .onConflict(conflict => conflict.doNothing())
-      .executeTakeFirstOrThrow();
-    return numInsertedOrUpdatedRows === 1n;
+    const {db, accountId} = this;
+    return (await insertOperation(db, {accountId, opId})).length > 0;
   }
 
   private async store(
@@ -98,25 +101,17 @@ export class AccountWrite {
     const after = {kind, id, seq, deleted, fields, conflicts} as Row;
     const isVisit =
       !after.deleted && (after.kind === 'image' || after.kind === 'event');
-    const columns = {
+    await (before ? updateRecord : insertRecord)(this.db, {
+      id,
+      kind,
+      accountId: this.accountId,
       seq,
       deleted: deleted ? 1 : 0,
       parentId: parentOf(kind, fields)?.id ?? null,
       addedAt: isVisit ? new Date(after.fields.createdAt).toISOString() : null,
       fields: JSON.stringify(fields),
       conflicts: JSON.stringify(conflicts),
-    } as const;
-    await (
-      before
-        ? this.db
-            .updateTable('records')
-            .set(columns)
-            .where('id', '=', id)
-            .where('kind', '=', kind)
-        : this.db
-            .insertInto('records')
-            .values({id, kind, accountId: this.accountId, ...columns})
-    ).execute();
+    });
     this.rows.set(kind + id, after);
 
     if (kind === 'client') {
@@ -132,36 +127,23 @@ export class AccountWrite {
 
 /** Runs `work` in a transaction under the account's lock. No file work belongs in it. */
 export async function writeAccount<T>(
-  db: Db,
+  transact: Transact,
   followers: Follower[],
   accountId: string,
   work: (write: AccountWrite) => Promise<T>,
 ): Promise<T> {
-  const done = await db.transaction().execute(async transaction => {
-    // An update takes the lock in both databases. It assumes the usual write: one new seq.
-    const locked = await transaction
-      .updateTable('accounts')
-      .set(row => ({seq: row('seq', '+', 1)}))
-      .where('id', '=', accountId)
-      .where('state', '=', 'active')
-      .returning(['id', 'seq', 'clientCount'])
-      .executeTakeFirst();
+  const done = await transact(accountId, async transaction => {
+    const [locked] = await lockAccount(transaction, {id: accountId});
     if (!locked) {
       throw accountDeleted();
     }
-    const account = {...locked, seq: locked.seq - 1};
-    const write = new AccountWrite(transaction, account, followers);
+    const write = new AccountWrite(transaction, {...locked}, followers);
     const result = await work(write);
     for (const step of write.beforeCommit) {
       await step();
     }
-    const {seq, clientCount} = account;
-    if (seq !== locked.seq || clientCount !== locked.clientCount) {
-      await transaction
-        .updateTable('accounts')
-        .set({seq, clientCount})
-        .where('id', '=', accountId)
-        .execute();
+    if (write.account.seq !== locked.seq) {
+      await updateAccount(transaction, write.account);
     }
     return {result, write};
   });

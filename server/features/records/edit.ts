@@ -13,6 +13,7 @@ import {
 import {parseOrRefuse} from '../../http/errors';
 import {Refusal} from '../../refusal';
 import {recordDeleted, type AccountWrite} from './accountWrite';
+import {countChildren} from './queries';
 import {parentOf, type LiveRow} from './rows';
 
 /** A PUT's body: the fields to set, flat, beside what makes it safe to repeat and merge. */
@@ -52,13 +53,8 @@ async function checkArrival(
   if (row.deleted) {
     throw new Refusal(410, 'parent_deleted', `${its} has been deleted.`);
   }
-  const {count} = await write.db
-    .selectFrom('records')
-    .select(({fn}) => fn.countAll<number>().as('count'))
-    .where('parentId', '=', parent.id)
-    .where('kind', '=', kind)
-    .executeTakeFirstOrThrow();
-  checkRoom(kind, count);
+  const [siblings] = await countChildren(write.db, {parentId: parent.id, kind});
+  checkRoom(kind, siblings!.count);
 }
 
 /** A client with the fields that follow from the others. */

@@ -7,6 +7,7 @@ import {
 } from '../../../rules/records';
 import type {Db, Tables} from '../../db/tables';
 import {notFound} from '../../refusal';
+import {recordsById} from './queries';
 
 export type LiveRow<K extends Kind = Kind> = Extract<Row<K>, {deleted: false}>;
 type StoredRow = Omit<Tables['records'], 'accountId' | 'parentId' | 'addedAt'>;
@@ -38,11 +39,7 @@ export async function findRow<K extends Kind>(
   kind: K,
   id: string,
 ): Promise<Row<K> | undefined> {
-  const sameId = await db
-    .selectFrom('records')
-    .selectAll()
-    .where('id', '=', id)
-    .execute();
+  const sameId = await recordsById(db, {id});
   const own = sameId.filter(each => each.accountId === accountId);
   if (own.length < sameId.length && id !== accountId) {
     throw notFound();
