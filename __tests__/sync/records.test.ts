@@ -75,6 +75,22 @@ test('a visit moves a client to the top, before and after it syncs', async () =>
   assert.deepEqual(await phone.names(), ['Late', 'Early']);
 });
 
+test('a visit that the server never takes stops counting', async () => {
+  const phone = await offlinePhone();
+  const early = await phone.addClient({
+    name: 'Early',
+    createdAt: '2019-01-01T00:00:00Z',
+  });
+  await phone.addClient({name: 'Late', createdAt: '2020-01-01T00:00:00Z'});
+  const damaged = phone.photo();
+  phone.disk.files.set(damaged.uri, Buffer.from('not a photo'));
+  await phone.records.addPhoto(damaged, {clientId: early});
+  await converge(phone);
+  assert.deepEqual(await phone.names(), ['Early', 'Late']);
+  await phone.sync.discard((await phone.sync.uploads())[0].id);
+  assert.deepEqual(await phone.names(), ['Late', 'Early']);
+});
+
 test('several edits are saved together or not at all', async () => {
   const phone = await offlinePhone();
   await assert.rejects(

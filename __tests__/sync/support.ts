@@ -53,10 +53,11 @@ export async function launch(
     requests.push(routeOf(request));
     return phone.intercept?.(request) ?? network(request);
   });
-  const services = createServices({...device.platform, ...overrides});
+  const platform = {...device.platform, ...overrides};
+  const services = createServices(platform);
   const {records, sync, account} = services;
   const add = async (kind, fields) => {
-    const id = randomUUID();
+    const id = platform.newId();
     await records.save({kind, id, fields});
     return id;
   };

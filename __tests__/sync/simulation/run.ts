@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {setImmediate as tick} from 'node:timers/promises';
+import {timeOrderedId} from '../../../rules/ids';
 import {Problem} from '../../../src/utils/problem';
 import {startServer} from '../../server/support';
 import {newDisk, photoNames} from '../../support/platform';
@@ -78,11 +79,14 @@ export async function simulate(server, seed: number, tamper?) {
   const clockErrors = [-7 * YEAR, 9 * YEAR];
   let ticks = 0;
 
+  // Unique on the server, yet in the same order on every run of a seed.
+  const newId = () => timeOrderedId(++ticks, randomUUID());
+
   const phones = [];
   async function start(index: number, disk) {
     const now = () =>
       new Date(Date.UTC(2025, 0) + clockErrors[index] + ++ticks * 1000);
-    phones[index] = await launch(server.url, disk, network.send, {now});
+    phones[index] = await launch(server.url, disk, network.send, {now, newId});
   }
   for (const index of [0, 1]) {
     await start(index, newDisk());

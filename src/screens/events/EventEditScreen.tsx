@@ -155,7 +155,13 @@ function EventForm({
 
   return (
     <Page>
-      {event && <ConflictNotice kind="event" record={event} />}
+      {event && (
+        <ConflictNotice
+          kind="event"
+          record={event}
+          onChanged={navigation.goBack}
+        />
+      )}
       <Card>
         <Pills
           label="Type"

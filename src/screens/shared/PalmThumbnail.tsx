@@ -10,7 +10,7 @@ import {sizes, usePalette} from '../../theme';
 import type {PalmImage} from '../../types/records';
 import {dayText} from '../../utils/dateText';
 import {Photo} from './Photo';
-import {SyncBadge} from './SyncBadge';
+import {needsBadge, SyncBadge} from './SyncBadge';
 
 const initials = {left: 'L', right: 'R', unknown: '?'};
 
@@ -52,7 +52,7 @@ export const PalmThumbnail = memo(function Thumbnail({
           </Text>
         </View>
       </Touchable>
-      {image.syncState !== 'synced' && (
+      {needsBadge(image) && (
         <View style={styles.badge}>
           <SyncBadge kind="image" record={image} />
         </View>

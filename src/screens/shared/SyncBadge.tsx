@@ -21,6 +21,10 @@ type Props = {
   record: {id: string; syncState: SyncState; conflicts?: unknown[]};
 };
 
+/** Lists show the badge only where it has news. */
+export const needsBadge = ({syncState, conflicts}: Props['record']) =>
+  syncState !== 'synced' || Boolean(conflicts?.length);
+
 /** Where a record stands with the server. A failed one is a button that retries. */
 export function SyncBadge({kind, record: {id, syncState, conflicts}}: Props) {
   const palette = usePalette();

@@ -40,11 +40,8 @@ export function createHttp({transport, serverAddress}: Platform) {
         baseURL,
         headers: {
           Authorization: accessToken && `Bearer ${accessToken}`,
-          // Left alone, axios labels a POST without a body, and React Native's FormData, as URL-encoded.
+          // Left alone, axios labels a POST without a body as URL-encoded.
           ...(config.data === undefined && {'Content-Type': false}),
-          ...(config.data instanceof FormData && {
-            'Content-Type': 'multipart/form-data',
-          }),
         },
       })
       .catch(() => {

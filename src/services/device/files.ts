@@ -11,6 +11,7 @@ import {makePrivateFolder, privatePath} from './privateFolder';
 
 const folder = privatePath('photos');
 const pathOf = (name: string) => `${folder}/${name}`;
+const partialOf = (name: string) => pathOf(`${name}.part`);
 const pathFromUri = (uri: string) =>
   decodeURIComponent(uri.replace(/^file:\/\//, ''));
 
@@ -22,7 +23,7 @@ async function removePath(path: string) {
 
 /** Fills a file under another name first, so that a kill never leaves half a photo. */
 async function place(name: string, fill: (path: string) => Promise<void>) {
-  const partial = pathOf(`${name}.part`);
+  const partial = partialOf(name);
   await makePrivateFolder(folder);
   // On iOS neither copying nor moving overwrites.
   await removePath(partial);
@@ -40,7 +41,10 @@ export const photos: PhotoFolder = {
   },
   uriOf: async name =>
     (await exists(pathOf(name))) ? `file://${encodeURI(pathOf(name))}` : null,
-  remove: name => removePath(pathOf(name)),
+  async remove(name) {
+    await removePath(pathOf(name));
+    await removePath(partialOf(name));
+  },
   clear: () => removePath(folder),
   removeTemporary: uri => removePath(pathFromUri(uri)),
   // React Native's FormData streams a file that is described this way.

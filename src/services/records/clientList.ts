@@ -21,9 +21,8 @@ export async function updateClientList(
   for (const {kind, id, shown, fields} of after) {
     const client = (shown ?? fields) as Fields<'client'> | null;
     if (kind === 'client' && client) {
-      const {name, phone, lastVisitAt} = client;
-      const visit = Date.parse(lastVisitAt);
-      entries.push([id, visit, searchKey(name, phone), nationalNumber(phone)]);
+      const {name, phone} = client;
+      entries.push([id, searchKey(name, phone), nationalNumber(phone)]);
     } else if (kind === 'client') {
       removed.push(id);
     }
@@ -31,7 +30,7 @@ export async function updateClientList(
   if (entries.length > 0) {
     await sql(
       `REPLACE INTO client_list
-        SELECT value->>0, value->>1, value->>2, value->>3 FROM json_each(?)`,
+        SELECT value->>0, 0, value->>1, value->>2 FROM json_each(?)`,
       json(entries),
     );
   }
@@ -43,15 +42,18 @@ export async function updateClientList(
   const visited = new Set([
     ...entries.map(([id]) => id),
     ...[...before, ...after]
-      .filter(({kind, shown}) => shown && kind !== 'line')
-      .map(({kind, shown}) => parentIdOf(kind, shown)),
+      .filter(({kind}) => kind === 'image' || kind === 'event')
+      .map(({kind, shown, fields}) => parentIdOf(kind, shown ?? fields)),
   ]);
   if (visited.size > 0) {
     await sql(
-      `UPDATE client_list SET last_visit = latest FROM (
-          SELECT parent_id, max(added_at) AS latest FROM records
-          WHERE parent_id IN ${LIST} GROUP BY parent_id
-        ) WHERE id = parent_id AND latest > last_visit`,
+      `UPDATE client_list SET last_visit = max(
+          (
+            SELECT round(1000 * unixepoch(coalesce(shown, fields)->>'lastVisitAt', 'subsec'))
+            FROM records WHERE id = client_list.id AND kind = 'client'
+          ),
+          (SELECT coalesce(max(added_at), 0) FROM records WHERE parent_id = client_list.id)
+        ) WHERE id IN ${LIST}`,
       json([...visited]),
     );
   }

@@ -1,7 +1,14 @@
 import {namedValue} from './namedValues';
-import type {Store} from './store';
+import type {Sql, Store} from './store';
 
 const slot = <Value>(key: string) => namedValue<Value>(`typing ${key}`);
+
+/** Forms put their record's id in their key. */
+export const dropTyping = (sql: Sql, recordId: string) =>
+  sql(
+    `DELETE FROM named_values WHERE key LIKE 'typing %' AND instr(key, ?)`,
+    recordId,
+  );
 
 /** Keeps unsaved typing. Keystrokes that outrun the disk share one write. */
 export function createTyping(store: Store) {

@@ -4,6 +4,7 @@ import {findOperations} from '../records/outbox';
 import {getRecord} from '../records/queries';
 import {dequeue, dropUnacknowledged} from '../records/rows';
 import type {Sql} from '../records/store';
+import {dropTyping} from '../records/typing';
 import type {SyncContext} from './context';
 import type {Engine} from './engine';
 import {storeRows} from './incoming';
@@ -59,6 +60,7 @@ async function dropWork(sql: Sql, id: string) {
   const operations = await findOperations(sql, inFamily, [id]);
   await dequeue(sql, operations);
   await dropUnacknowledged(sql, operations);
+  await dropTyping(sql, id);
 }
 
 /** Deleting goes straight to the server, in two steps with the question between them. */
