@@ -43,6 +43,7 @@ test('Client Edit refuses a bad phone, then saves only what changed', async () =
     id: clientId,
     fields: {contextNotes: 'Came in meanwhile'},
   });
+  await screen.findByDisplayValue('Came in meanwhile');
   await type('Phone', '98765 43210');
   await press('Save');
   await waitFor(() =>

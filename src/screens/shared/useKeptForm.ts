@@ -1,11 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import equal from 'fast-deep-equal';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {
   useForm,
   useWatch,
   type DefaultValues,
   type FieldValues,
+  type Path,
 } from 'react-hook-form';
 import type {z} from 'zod';
 import type {useKept} from '../../context/useKeptText';
@@ -32,12 +33,9 @@ export function useKeptForm<
   initial: Values;
   alsoUnsaved?: boolean;
 }) {
-  // Fixed at mount: edits that sync in meanwhile must not pass for edits that were seen.
-  const {current: start} = useRef({
-    store,
-    ...(store.kept ?? {opened: initial, typed: initial}),
-  });
-  const {opened} = start;
+  const {keep, discard} = store;
+  const [start] = useState(store.kept ?? {opened: initial, typed: initial});
+  const [opened, setOpened] = useState(start.opened);
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: start.typed as DefaultValues<Values>,
@@ -46,26 +44,40 @@ export function useKeptForm<
   const typed = useWatch({control: form.control}) as Values;
   const changed = !equal(typed, opened);
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: {values: true},
-        callback: ({values}) =>
-          equal(values, start.opened)
-            ? start.store.discard()
-            : start.store.keep({opened: start.opened, typed: values}),
-      }),
-    [form, start],
-  );
+  const keeping = useRef<'no' | 'yes' | 'finished'>(store.kept ? 'yes' : 'no');
+  useEffect(() => {
+    if (changed && keeping.current !== 'finished') {
+      keeping.current = 'yes';
+      keep({opened, typed});
+    } else if (keeping.current === 'yes') {
+      keeping.current = 'no';
+      void discard();
+    }
+  }, [changed, opened, typed, keep, discard]);
 
-  const leave = useLeaveGuard(changed || alsoUnsaved, store.discard);
+  // Untouched fields follow the record. A touched one keeps the value that it
+  // started from, so that a change made meanwhile is kept as another version.
+  useEffect(() => {
+    for (const name of Object.keys(initial) as Path<Values>[]) {
+      if (
+        !equal(initial[name], opened[name]) &&
+        equal(typed[name], opened[name])
+      ) {
+        form.setValue(name, initial[name]);
+        setOpened(before => ({...before, [name]: initial[name]}));
+      }
+    }
+  }, [form, initial, opened, typed]);
+
+  const leave = useLeaveGuard(changed || alsoUnsaved, discard);
   return {
     form,
     typed,
     opened,
     /** Forgets the typing and leaves without asking. */
     async finish(navigate?: () => void) {
-      await store.discard();
+      keeping.current = 'finished';
+      await discard();
       leave(navigate);
     },
   };
