@@ -5,11 +5,16 @@ import {Notice} from '../../components/States';
 import {useSyncCounts} from '../../context/records';
 import {useServices} from '../../context/services';
 import {useOnline, useSession, useSyncStatus} from '../../context/session';
-import {sizes} from '../../theme';
+import {column, sizes} from '../../theme';
 
-function RestoreNotice({fraction}: {fraction: number}) {
+function RestoreNotice({
+  fraction,
+  problem,
+}: {
+  fraction: number;
+  problem: string | null;
+}) {
   const {sync} = useServices();
-  const problem = useSyncStatus(status => status.problem);
   if (problem) {
     return (
       <Notice
@@ -21,12 +26,10 @@ function RestoreNotice({fraction}: {fraction: number}) {
   }
   const percent = Math.floor(fraction * 100);
   return (
-    fraction > 0 && (
-      <Notice
-        icon="cloud-download"
-        message={`Restoring your records… ${percent}%`}
-      />
-    )
+    <Notice
+      icon="cloud-download"
+      message={`Restoring your records… ${percent}%`}
+    />
   );
 }
 
@@ -35,10 +38,17 @@ export function SyncBanner() {
   const navigation = useNavigation();
   const expired = useSession(({status}) => status === 'expired');
   const restoring = useSyncStatus(status => status.restoring);
+  const problem = useSyncStatus(status => status.problem);
   const online = useOnline();
   const {failed = 0, recovered = 0} = useSyncCounts().data ?? {};
 
-  if (online && !expired && restoring === null && failed + recovered === 0) {
+  const starting = restoring === 0 && !problem;
+  if (
+    online &&
+    !expired &&
+    (restoring === null || starting) &&
+    failed + recovered === 0
+  ) {
     return null;
   }
   return (
@@ -53,7 +63,7 @@ export function SyncBanner() {
           }}
         />
       ) : restoring !== null ? (
-        <RestoreNotice fraction={restoring} />
+        <RestoreNotice fraction={restoring} problem={problem} />
       ) : (
         !online && (
           <Notice
@@ -87,4 +97,6 @@ export function SyncBanner() {
   );
 }
 
-const styles = StyleSheet.create({notices: {gap: sizes.margin}});
+const styles = StyleSheet.create({
+  notices: {...column, gap: 8, padding: sizes.margin, paddingBottom: 0},
+});

@@ -18,7 +18,7 @@ import type {LifeEvent, PalmImage} from '../../types/records';
 import {dateText, whenText} from '../../utils/dateText';
 import {opening} from '../../utils/opening';
 import {PalmThumbnail} from '../shared/PalmThumbnail';
-import {needsBadge, SyncBadge} from '../shared/SyncBadge';
+import {SyncBadge} from '../shared/SyncBadge';
 import {
   CARD_PADDING,
   isGuessed,
@@ -150,7 +150,7 @@ export function EventCard({
         )}
         <Caption text={note} lines={noteLines} quiet={false} />
       </Touchable>
-      {needsBadge(event) && (
+      {event.syncState !== 'synced' && (
         <View style={styles.badge}>
           <SyncBadge kind="event" record={event} />
         </View>
