@@ -35,12 +35,15 @@ export const anchorsOf = ({
   ...(pins.at(-1)?.fraction === 1 ? [] : [{fraction: 1, age: maxAge}]),
 ];
 
+export const INTERVAL_TOO_LONG =
+  'Interval cannot be greater than the maximum age.';
+
 /** The rules that tie a scale's values to each other. */
 export function checkScale(scale: AgeScale, context: z.RefinementCtx) {
   const refuse = (field: keyof AgeScale, message: string) =>
     context.addIssue({code: 'custom', path: [field], message});
   if (scale.interval > scale.maxAge) {
-    refuse('interval', 'Interval cannot be greater than the maximum age.');
+    refuse('interval', INTERVAL_TOO_LONG);
   }
   const beyond = scale.pins.find(pin => pin.age > scale.maxAge);
   const rises = anchorsOf(scale).every((anchor, index, anchors) => {

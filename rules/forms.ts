@@ -3,7 +3,7 @@ import {ageSchema} from './ageScale';
 import {birthYearForAge} from './ages';
 import {dateEntryOf, readDateEntry} from './dateEntry';
 import {firstDay, knownDate, precisionOf, today} from './dates';
-import {editableSchemas, type Editable} from './records';
+import {checkDefaultScale, editableSchemas, type Editable} from './records';
 import {isBlank, parseNumber, plainText} from './text';
 
 // Each form's text as typed, read into the fields that the server takes.
@@ -100,4 +100,22 @@ export const eventTyping = (stored?: Editable<'event'>): EventTyping => ({
   date: dateEntryOf(stored ? knownDate(stored) : null),
   ageAtEvent: String(stored?.ageAtEvent ?? ''),
   note: stored?.note ?? '',
+});
+
+const profile = editableSchemas.profile.shape;
+const numberInput = z.string().transform(parseNumber);
+
+export const profileForm = z
+  .object({
+    displayName: z.string().trim().pipe(profile.displayName),
+    defaultMaxAge: numberInput.pipe(profile.defaultMaxAge),
+    defaultInterval: numberInput.pipe(profile.defaultInterval),
+  })
+  .superRefine(checkDefaultScale);
+export type ProfileTyping = z.input<typeof profileForm>;
+
+export const profileTyping = (stored: Editable<'profile'>): ProfileTyping => ({
+  displayName: stored.displayName,
+  defaultMaxAge: String(stored.defaultMaxAge),
+  defaultInterval: String(stored.defaultInterval),
 });

@@ -4,6 +4,7 @@ import {
   ageSchema,
   checkScale,
   defaultScale,
+  INTERVAL_TOO_LONG,
   intervalSchema,
   maxAgeSchema,
   scaleShape,
@@ -107,17 +108,24 @@ export type Editable<K extends EditableKind> = z.infer<
   (typeof editableSchemas)[K]
 >;
 
+export function checkDefaultScale(
+  profile: Pick<Editable<'profile'>, 'defaultMaxAge' | 'defaultInterval'>,
+  context: z.RefinementCtx,
+) {
+  if (profile.defaultInterval > profile.defaultMaxAge) {
+    context.addIssue({
+      code: 'custom',
+      path: ['defaultInterval'],
+      message: INTERVAL_TOO_LONG,
+    });
+  }
+}
+
 /** The same fields as a whole record, with the rules that span several of them. */
 export const wholeSchemas = {
   ...editableSchemas,
   line: editableSchemas.line.superRefine(checkScale),
-  profile: editableSchemas.profile.refine(
-    profile => profile.defaultInterval <= profile.defaultMaxAge,
-    {
-      path: ['defaultInterval'],
-      message: 'Interval cannot be greater than the maximum age.',
-    },
-  ),
+  profile: editableSchemas.profile.superRefine(checkDefaultScale),
 };
 
 /** What a new record holds where its creator said nothing. Other fields are required. */

@@ -1,6 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {AppState} from 'react-native';
+import {create} from 'zustand';
 import {
   dictationSchema,
   transcriptSchema,
@@ -17,6 +18,17 @@ type State =
   | {phase: 'recording'; recording: Recording}
   /** What was said is kept for another try, for as long as the field is shown. */
   | {phase: 'failed'; message: string; recorded?: Recorded};
+
+/** There is one microphone, so at most one dictation is under way. */
+const useUnderWay = create<{finish: (() => Promise<boolean>) | null}>(() => ({
+  finish: null,
+}));
+
+export const useIsDictating = () => useUnderWay(({finish}) => finish !== null);
+
+/** Ends any dictation and waits for its words. False when they could not be had. */
+export const finishDictation = async () =>
+  (await useUnderWay.getState().finish?.()) ?? true;
 
 const LANGUAGE_FRESH_MS = 10 * 60_000;
 
@@ -42,6 +54,8 @@ export function useDictation(onWords: (words: string) => void) {
   // A transcript arrives renders later, and must meet the note as it is by then.
   const latest = useRef({state, onWords, mounted: true});
   Object.assign(latest.current, {state, onWords});
+
+  const transcribing = useRef<Promise<void>>(null);
 
   function enter(next: State) {
     latest.current.state = next;
@@ -87,9 +101,23 @@ export function useDictation(onWords: (words: string) => void) {
   function stop() {
     const now = latest.current.state;
     if (now.phase === 'recording') {
-      void transcribe(now.recording.finish());
+      transcribing.current = transcribe(now.recording.finish());
     }
   }
+
+  const finish = useEffectEvent(async () => {
+    stop();
+    await transcribing.current;
+    return latest.current.state.phase !== 'failed';
+  });
+  const isUnderWay =
+    state.phase === 'recording' || state.phase === 'transcribing';
+  useEffect(() => {
+    if (isUnderWay) {
+      useUnderWay.setState({finish: () => finish()});
+      return () => useUnderWay.setState({finish: null});
+    }
+  }, [isUnderWay]);
 
   const checkAccess = useEffectEvent(async () => {
     // A browser that cannot tell beforehand says so when recording starts.
@@ -144,7 +172,7 @@ export function useDictation(onWords: (words: string) => void) {
     failure: state.phase === 'failed' ? state.message : null,
     start,
     stop,
-    retry: recorded && (() => transcribe(recorded)),
+    retry: recorded && (() => (transcribing.current = transcribe(recorded))),
   };
 }
 

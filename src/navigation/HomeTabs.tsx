@@ -2,6 +2,8 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
 import {ClientListScreen} from '../screens/clients/ClientListScreen';
+import {CommunityScreen} from '../screens/community/CommunityScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {usePalette} from '../theme';
 import type {Tabs} from '../types/routes';
 import {headerLook} from './look';
@@ -34,6 +36,12 @@ export function HomeTabs() {
         tabBarHideOnKeyboard: true,
       })}>
       <Tab.Screen name="Clients" component={ClientListScreen} />
+      <Tab.Screen
+        name="Community"
+        component={CommunityScreen}
+        options={{headerTitle: 'Community Pool'}}
+      />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

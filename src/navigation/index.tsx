@@ -7,7 +7,11 @@ import {CaptureScreen} from '../screens/capture/CaptureScreen';
 import {ClientDetailScreen} from '../screens/clients/ClientDetailScreen';
 import {ClientEditScreen} from '../screens/clients/ClientEditScreen';
 import {MovePhotoScreen} from '../screens/clients/MovePhotoScreen';
+import {PoolItemScreen} from '../screens/community/PoolItemScreen';
 import {EventEditScreen} from '../screens/events/EventEditScreen';
+import {IntakeInboxScreen} from '../screens/intake/IntakeInboxScreen';
+import {IntakeLinksScreen} from '../screens/intake/IntakeLinksScreen';
+import {DeleteAccountScreen} from '../screens/settings/DeleteAccountScreen';
 import {RecoveredScreen} from '../screens/settings/RecoveredScreen';
 import {UploadsScreen} from '../screens/settings/UploadsScreen';
 import {usePalette} from '../theme';
@@ -93,6 +97,26 @@ export function Navigation() {
               options={{gestureEnabled: false}}
             />
             <Stack.Screen name="Compare" component={CompareScreen} />
+            <Stack.Screen
+              name="IntakeLinks"
+              component={IntakeLinksScreen}
+              options={{title: 'Intake Link'}}
+            />
+            <Stack.Screen
+              name="IntakeInbox"
+              component={IntakeInboxScreen}
+              options={{title: 'Intake Inbox'}}
+            />
+            <Stack.Screen
+              name="PoolItem"
+              component={PoolItemScreen}
+              options={{title: 'Shared Palm'}}
+            />
+            <Stack.Screen
+              name="DeleteAccount"
+              component={DeleteAccountScreen}
+              options={{title: 'Delete Account'}}
+            />
             <Stack.Screen name="Uploads" component={UploadsScreen} />
             <Stack.Screen name="Recovered" component={RecoveredScreen} />
           </>

@@ -14,6 +14,7 @@ export const excludedFromBackup = new Set<string>();
 export const fs = {
   LibraryDirectoryPath: `${sandbox}/Library`,
   DocumentDirectoryPath: `${sandbox}/Documents`,
+  CachesDirectoryPath: sandbox,
   exists: async file => existsSync(file),
   async mkdir(folder, options) {
     await disk.mkdir(folder, {recursive: true});

@@ -20,3 +20,12 @@ jest.mock('react-native-nitro-image', () => require('../doubles/nitroImage'));
 jest.mock('react-native-vision-camera', () =>
   require('../doubles/visionCamera'),
 );
+
+jest.mock('expo-audio', () => require('../doubles/audio'));
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => require('../doubles/nativeStorage').fs,
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock.js'),
+);

@@ -14,13 +14,16 @@ import {FieldError} from '../../components/Text';
 import {useTask} from '../../context/feedback';
 import {newId, useRecord} from '../../context/records';
 import {useServices} from '../../context/services';
-import {useKept} from '../../context/useKeptText';
 import type {Client} from '../../types/records';
 import type {ScreenProps} from '../../types/routes';
 import {ContributeToggle} from '../community/ContributeToggle';
 import {FormDate, FormText} from '../shared/FormFields';
 import {NotesField} from '../shared/NotesField';
-import {useKeptForm, type Typing} from '../shared/useKeptForm';
+import {
+  useKeptForm,
+  useTypingStore,
+  type TypingStore,
+} from '../shared/useKeptForm';
 import {FacePicker, type FaceChange} from './FacePicker';
 import {SamePhoneNotice} from './SamePhoneNotice';
 
@@ -36,7 +39,7 @@ export function ClientEditScreen({route, navigation}: Props) {
   const editedId = route.params?.clientId;
   const [clientId] = useState(() => editedId ?? newId());
   const query = useRecord('client', clientId);
-  const store = useKept<Typing<ClientTyping>>(`client:${editedId ?? 'new'}`);
+  const store = useTypingStore<ClientTyping>(`client:${editedId ?? 'new'}`);
   if (editedId && !query.data) {
     return <Unavailable query={query} what="client" />;
   }
@@ -58,12 +61,12 @@ function ClientForm({
 }: Pick<Props, 'navigation'> & {
   clientId: string;
   client?: Client;
-  store: ReturnType<typeof useKept<Typing<ClientTyping>>>;
+  store: TypingStore<ClientTyping>;
 }) {
   const {records} = useServices();
   const {run, busy} = useTask('Couldn’t save the client');
   const [face, setFace] = useState<FaceChange>();
-  const {form, typed, opened, finish} = useKeptForm({
+  const {form, typed, opened, submit, finish} = useKeptForm({
     store,
     schema: clientForm,
     initial: clientTyping(client),
@@ -71,7 +74,7 @@ function ClientForm({
   });
   const {control, setValue, formState} = form;
 
-  const save = form.handleSubmit(fields =>
+  const save = submit(fields =>
     run(async () => {
       await records.save({
         kind: 'client',

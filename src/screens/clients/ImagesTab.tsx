@@ -42,7 +42,7 @@ function gridRows(images: PalmImage[], across: number): GridRow[] {
   });
 }
 
-function HandChoice({image}: {image: PalmImage}) {
+function LeftOrRight({image}: {image: PalmImage}) {
   const {records} = useServices();
   const {run} = useTask('Couldn’t save the hand');
   const set = (hand: Hand) =>
@@ -87,7 +87,7 @@ export function ImagesTab({
         <Text center variant="caption" tone="secondary">
           {dayText(image.takenAt)}
         </Text>
-        {hand === 'unknown' && <HandChoice image={image} />}
+        {hand === 'unknown' && <LeftOrRight image={image} />}
       </View>
     ) : (
       <Touchable

@@ -15,6 +15,7 @@ import {useRemove} from '../../context/useRemove';
 import {column, sizes} from '../../theme';
 import type {ClientSummary, PalmImage} from '../../types/records';
 import type {ScreenProps} from '../../types/routes';
+import {KeepOutToggle} from '../shared/KeepOutToggle';
 import {ClientSearch} from './ClientSearch';
 
 /** Offers to delete a draft that holds nothing any more. */
@@ -104,12 +105,7 @@ function MoveDialog({image, target, onCancel, onMoved}: MoveProps) {
         />
       )}
       {destination?.contributeEnabled && (
-        <ToggleRow
-          title="Keep out of the pool"
-          detail="This client’s palms are shared with the community. Keep out a photo that shows a face or anything private."
-          value={keptOut}
-          onChange={setKeptOut}
-        />
+        <KeepOutToggle value={keptOut} onChange={setKeptOut} />
       )}
     </Dialog>
   );

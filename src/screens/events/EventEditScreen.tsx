@@ -18,7 +18,6 @@ import {Loading, Unavailable} from '../../components/States';
 import {confirm, useTask} from '../../context/feedback';
 import {newId, useRecord} from '../../context/records';
 import {useServices} from '../../context/services';
-import {useKept} from '../../context/useKeptText';
 import {useRemove} from '../../context/useRemove';
 import {eventLooks} from '../../theme/eventLooks';
 import type {Client, LifeEvent} from '../../types/records';
@@ -27,7 +26,11 @@ import {dateText} from '../../utils/dateText';
 import {ConflictNotice} from '../shared/ConflictNotice';
 import {FormDate, FormText} from '../shared/FormFields';
 import {NotesField} from '../shared/NotesField';
-import {useKeptForm, type Typing} from '../shared/useKeptForm';
+import {
+  useKeptForm,
+  useTypingStore,
+  type TypingStore,
+} from '../shared/useKeptForm';
 import {AgeProposals} from './AgeProposals';
 import {ShowOnPalm} from './ShowOnPalm';
 
@@ -55,7 +58,7 @@ export function EventEditScreen({route, navigation}: Props) {
   const [eventId] = useState(() => editedId ?? newId());
   const clientQuery = useRecord('client', clientId);
   const eventQuery = useRecord('event', eventId);
-  const store = useKept<Typing<EventTyping>>(
+  const store = useTypingStore<EventTyping>(
     `event:${editedId ?? `new:${clientId}:${age ?? ''}`}`,
   );
   const client = clientQuery.data;
@@ -87,12 +90,12 @@ function EventForm({
   event?: LifeEvent;
   eventId: string;
   initial: EventTyping;
-  store: ReturnType<typeof useKept<Typing<EventTyping>>>;
+  store: TypingStore<EventTyping>;
 }) {
   const {records} = useServices();
   const remove = useRemove();
   const {run, busy} = useTask('Couldn’t save the event');
-  const {form, typed, opened, finish} = useKeptForm({
+  const {form, typed, opened, submit, finish} = useKeptForm({
     store,
     schema: eventForm,
     initial,
@@ -112,7 +115,7 @@ function EventForm({
     }
   }
 
-  const save = form.handleSubmit(async fields => {
+  const save = submit(async fields => {
     const date = knownDate(fields);
     const queried =
       birthDate &&

@@ -9,11 +9,16 @@ import {
   type Path,
 } from 'react-hook-form';
 import type {z} from 'zod';
-import type {useKept} from '../../context/useKeptText';
+import {finishDictation, useIsDictating} from '../../context/useDictation';
+import {useKept} from '../../context/useKeptText';
 import {useLeaveGuard} from './useLeaveGuard';
 
 /** A form's typing, with the values that it started from. */
-export type Typing<Values> = {opened: Values; typed: Values};
+type Typing<Values> = {opened: Values; typed: Values};
+export type TypingStore<Values> = ReturnType<typeof useKept<Typing<Values>>>;
+
+export const useTypingStore = <Values>(key: string) =>
+  useKept<Typing<Values>>(key);
 
 /**
  * A form whose typing survives the app being killed and is never left without
@@ -27,11 +32,14 @@ export function useKeptForm<
   schema,
   initial,
   alsoUnsaved = false,
+  staysOpen = false,
 }: {
-  store: ReturnType<typeof useKept<Typing<Values>>>;
+  store: TypingStore<Values>;
   schema: z.ZodType<Output, Values>;
   initial: Values;
   alsoUnsaved?: boolean;
+  /** A tab's form is never left, so it asks nothing. */
+  staysOpen?: boolean;
 }) {
   const {keep, discard} = store;
   const [start] = useState(store.kept ?? {opened: initial, typed: initial});
@@ -69,11 +77,23 @@ export function useKeptForm<
     }
   }, [form, initial, opened, typed]);
 
-  const leave = useLeaveGuard(changed || alsoUnsaved, discard);
+  const dictating = useIsDictating();
+  const leave = useLeaveGuard(
+    !staysOpen && (changed || alsoUnsaved || dictating),
+    discard,
+  );
   return {
     form,
     typed,
     opened,
+    changed,
+    /** Waits for words that are still being dictated, then validates and saves. */
+    submit: (save: (fields: Output) => unknown) => async () => {
+      if (await finishDictation()) {
+        await form.handleSubmit(save)();
+      }
+    },
+    markSaved: setOpened,
     /** Forgets the typing and leaves without asking. */
     async finish(navigate?: () => void) {
       keeping.current = 'finished';

@@ -1,10 +1,12 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {editableSchemas} from '../../../../rules/records';
 import {useServices} from '../../../context/services';
+import {useIsDictating} from '../../../context/useDictation';
 import {useKept} from '../../../context/useKeptText';
 import type {PalmImage} from '../../../types/records';
 import {messageOf} from '../../../utils/problem';
-import {TextField} from '../../../components/TextField';
+import {NotesField} from '../../shared/NotesField';
+import {useLeaveGuard} from '../../shared/useLeaveGuard';
 
 /** The notes as typed, and the saved notes that they were typed over. */
 type Typing = {text: string; base: string};
@@ -50,6 +52,8 @@ function Field({image, keeper}: Props) {
       .catch(error => setFailure(messageOf(error)));
   }
 
+  useLeaveGuard(useIsDictating());
+
   const saveSoon = useEffectEvent(save);
   useEffect(() => {
     const pause = setTimeout(() => saveSoon(), PAUSE_MILLISECONDS);
@@ -58,8 +62,7 @@ function Field({image, keeper}: Props) {
   useEffect(() => () => saveSoon(), []);
 
   return (
-    <TextField
-      multiline
+    <NotesField
       label="Notes"
       value={typing?.text ?? image.notes}
       onChangeText={text =>
