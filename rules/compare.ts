@@ -72,7 +72,7 @@ export function palmView(
   photo: Measured,
   lines: TracedLine[],
   frame: Size,
-  share = 0.72,
+  share = 0.8,
 ): Viewport {
   const width = pathOf(photo.reference ?? [], photo);
   if (width.length === 0) {

@@ -82,7 +82,7 @@ function crossingsNote({found}: FateCrossings): string {
     : 'The crossings are estimated. Trace the head and heart lines first to use this palm’s own.';
 }
 
-/** The lines for which each author's scale is followed. */
+/** The lines on which each preset follows its source. */
 const covered: Record<Preset, LineType[]> = {
   even: ['life', 'head', 'heart', 'fate', 'custom'],
   cheiro: ['life', 'head', 'fate'],
@@ -97,7 +97,7 @@ export function presetOffers(
   return presets.map(preset => {
     const notes = [presetSources[preset]];
     if (!covered[preset].includes(lineType)) {
-      notes.push('On this line his years are spaced evenly.');
+      notes.push('On this line the preset spaces the years evenly.');
     } else if (lineType === 'fate' && preset !== 'even') {
       notes.push(crossingsNote(crossed));
     }

@@ -33,7 +33,7 @@ export type LabelOptions<M> = {
   named?: boolean;
 };
 
-export const textSize = (text: string): Size => ({
+const textSize = (text: string): Size => ({
   width: text.length * 0.58 * labelSizes.font + 9,
   height: labelSizes.height,
 });
@@ -59,6 +59,13 @@ function outerSide({path}: Trace): (direction: Direction) => Direction {
     ? squareTo
     : direction => opposite(squareTo(direction));
 }
+
+/** A direction and one to each side of it, for events that are close in age. */
+const fanOf = ({dx, dy}: Direction): Direction[] =>
+  [0, 0.55, -0.55].map(turn => ({
+    dx: dx * Math.cos(turn) - dy * Math.sin(turn),
+    dy: dx * Math.sin(turn) + dy * Math.cos(turn),
+  }));
 
 /** Every how many ticks a label fits here, so that thinned labels still count evenly. */
 function strideAt(trace: Trace, index: number, scale: number): number {
@@ -96,13 +103,13 @@ export function layOutLabels<M extends Moment>(
     {at}: Place,
     size: Size,
     ways: Direction[],
-    {gaps = [labelSizes.tick + 2], must = false} = {},
+    {gaps, must = false}: {gaps: number[]; must?: boolean},
   ): boolean {
     const anchor = toView(viewport, at);
     const box =
       isWithin(anchor, viewport.frame) &&
       room.take(
-        gaps.flatMap(gap => ways.map(way => boxBeside(anchor, way, gap, size))),
+        ways.flatMap(way => gaps.map(gap => boxBeside(anchor, way, gap, size))),
         must,
       );
     if (box) {
@@ -119,7 +126,7 @@ export function layOutLabels<M extends Moment>(
     const must = tick.pinned || beyond.length > 0;
     add(line, {kind, text, tick}, tick, textSize(text), ways, {
       must,
-      gaps: must ? [labelSizes.tick + 2, 22] : undefined,
+      gaps: [labelSizes.tick + 2, 13, ...(must ? [22] : [])],
     });
   }
 
@@ -170,22 +177,26 @@ export function layOutLabels<M extends Moment>(
         const size = text
           ? textSize(text)
           : {width: labelSizes.badge, height: labelSizes.badge};
-        const alone = lines.length === 1;
+
         add(
           line,
           {kind: 'moment', moment},
           placed,
           size,
-          urgent ? [opposite(side), side] : [opposite(side)],
-          {gaps: alone || urgent ? [10, 38, 66] : [9], must: urgent},
+          [...fanOf(opposite(side)), ...(urgent ? [side] : [])],
+          {gaps: [10, 24, 38, 52], must: urgent},
         );
       }
     });
 
+  // Among other lines, one that is small on the screen keeps its ages for a closer zoom.
+  const roomy = lines.filter(
+    ({trace}) => lines.length === 1 || trace.path.length * viewport.scale > 130,
+  );
   lines.forEach(line => addMoments(line, true));
-  lines.forEach(addKeyAges);
+  roomy.forEach(addKeyAges);
   lines.filter(() => named).forEach(addName);
-  lines.forEach(addOtherAges);
-  lines.forEach(line => addMoments(line, false));
+  roomy.forEach(addOtherAges);
+  roomy.forEach(line => addMoments(line, false));
   return labels;
 }

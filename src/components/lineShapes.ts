@@ -47,7 +47,16 @@ export function lineShapes(
       ? [[moved(at, across, -half), moved(at, across, half)]]
       : [];
   });
-  const tickShapes = cased(marks, color, clamp(spacing / 4, 0.6, 2));
+  const tickShapes = cased(marks, color, clamp(spacing / 3.5, 0.75, 2));
+  if (spacing < 4) {
+    // Their casings would merge anyway, and one band is quicker to draw.
+    tickShapes[0] = {
+      kind: 'stroke',
+      runs: [points],
+      color: photoColors.casing,
+      width: 1.6 * labelSizes.tick,
+    };
+  }
   const strokeShapes = cased([points], color, width);
   const [start] = points;
   return [

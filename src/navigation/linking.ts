@@ -1,4 +1,5 @@
 import {
+  findFocusedRoute,
   getPathFromState,
   getStateFromPath,
   type LinkingOptions,
@@ -47,6 +48,10 @@ export const linking: LinkingOptions<Routes> = {
     const path = getPathFromState(state, config);
     return path === '/' ? path : `/?${path}`;
   },
-  getStateFromPath: (path, config) =>
-    getStateFromPath(path.replace(/^\/\?/, ''), config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path.replace(/^\/\?/, ''), config);
+    // A route's own path would go back into the address bar without its `/?`.
+    Object.assign((state && findFocusedRoute(state)) ?? {}, {path: undefined});
+    return state;
+  },
 };

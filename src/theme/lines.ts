@@ -16,7 +16,7 @@ export const photoColors = {
   plate: 'rgba(16, 16, 16, 0.86)',
   dark: '#101010',
   light: '#ffffff',
-  band: 'rgba(255, 255, 255, 0.6)',
+
   today: '#1565c0',
   highlight: '#ff9800',
 };

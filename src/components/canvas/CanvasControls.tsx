@@ -41,10 +41,10 @@ export const Tools = ({children}: {children: ReactNode}) => (
 
 /** The part of the frame under this many tools. */
 export const underTools = (frame: Size, count: number): Box => ({
-  x: frame.width - sizes.touch,
+  x: frame.width - count * sizes.touch,
   y: 0,
-  width: sizes.touch,
-  height: count * sizes.touch,
+  width: count * sizes.touch,
+  height: sizes.touch - 4,
 });
 
 /** The part of the photo that holds these lines; null without any. */
@@ -115,8 +115,15 @@ export const underCaption = (text: string): Box => ({
   height: 36,
 });
 
+export const underHint = (frame: Size): Box => ({
+  x: 0,
+  y: frame.height - 33,
+  width: frame.width,
+  height: 33,
+});
+
 const styles = StyleSheet.create({
-  tools: {position: 'absolute', top: 0, right: 0},
+  tools: {position: 'absolute', top: 0, right: 0, flexDirection: 'row'},
   tool: {alignItems: 'center', justifyContent: 'center'},
   disc: {padding: 8, borderRadius: 18, backgroundColor: photoColors.casing},
   on: {backgroundColor: photoColors.light},
@@ -128,6 +135,6 @@ const styles = StyleSheet.create({
     backgroundColor: photoColors.casing,
     pointerEvents: 'none',
   },
-  top: {top: 6, left: 6, marginRight: sizes.touch},
+  top: {top: 7, left: 6, marginRight: 3 * sizes.touch + 6},
   bottom: {bottom: 6, alignSelf: 'center', marginHorizontal: 6},
 });

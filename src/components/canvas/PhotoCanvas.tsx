@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {SkiaPictureView} from '@shopify/react-native-skia';
-import {useEffect, useMemo, type ReactNode} from 'react';
+import {SkiaPictureView, type SkPicture} from '@shopify/react-native-skia';
+import {memo, useEffect, useMemo, useRef, type ReactNode} from 'react';
 import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import type {Size} from '../../../rules/geometry';
@@ -34,15 +34,28 @@ type Props = Touches &
     children?: ReactNode;
   };
 
-function Surface(painting: Painting) {
+const Surface = memo(function Painted(painting: Painting) {
   const picture = useMemo(() => record(painting), [painting]);
-  useEffect(() => () => picture.dispose(), [picture]);
+  const view = useRef<
+    SkiaPictureView & {setPicture?: (picture: SkPicture) => void}
+  >(null);
+  useEffect(() => {
+    view.current?.setPicture?.(picture);
+    return () => picture.dispose();
+  }, [picture]);
   // Resizing makes a new surface and uploads the photo again, so it is
   // as tall as it can ever need to be, and its parent cuts it off.
   const {height} = useWindowDimensions();
   const {width} = painting.viewport.frame;
-  return <SkiaPictureView picture={picture} style={{width, height}} />;
-}
+  // In browsers a picture given as a prop is drawn twice, and one given by `setPicture` once.
+  return (
+    <SkiaPictureView
+      ref={view}
+      picture={Platform.OS === 'web' ? undefined : picture}
+      style={{width, height}}
+    />
+  );
+});
 
 /** A photo to zoom and pan, with shapes drawn over it at the screen's own scale. */
 export function PhotoCanvas({
@@ -80,7 +93,8 @@ export function PhotoCanvas({
           {ready && shown && (
             <Surface
               {...{image, fonts, viewport, shapes, magnifier, contrast}}
-              size={photo}
+              width={photo.width}
+              height={photo.height}
             />
           )}
         </View>

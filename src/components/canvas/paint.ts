@@ -7,7 +7,12 @@ import {
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia';
-import type {SkCanvas, SkImage, SkPicture} from '@shopify/react-native-skia';
+import type {
+  SkCanvas,
+  SkImage,
+  SkPaint,
+  SkPicture,
+} from '@shopify/react-native-skia';
 import {labelSizes} from '../../../rules/geometry';
 import type {Box, Size, Viewport} from '../../../rules/geometry';
 import {photoColors} from '../../theme/lines';
@@ -22,62 +27,82 @@ export type Scene = {viewport: Viewport; shapes: CanvasShape[]};
 /** A second view, shown in a circle. */
 export type Magnifier = Scene & {box: Box};
 
-export type Painting = Scene & {
-  image: SkImage;
-  size: Size;
-  fonts: Fonts;
-  contrast: boolean;
-  magnifier?: Magnifier;
-};
+export type Painting = Scene &
+  Size & {
+    image: SkImage;
+    fonts: Fonts;
+    contrast: boolean;
+    magnifier?: Magnifier;
+  };
 
-const fill = Skia.Paint();
-const stroke = Skia.Paint();
-stroke.setStyle(PaintStyle.Stroke);
-stroke.setStrokeCap(StrokeCap.Round);
-stroke.setStrokeJoin(StrokeJoin.Round);
-
-function inColor(color: string, paint = fill) {
+function newPaint(color: string, style: PaintStyle) {
+  const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
+  paint.setStyle(style);
   return paint;
+}
+
+// There are a few dozen, and making one for each shape would take much of a frame.
+const paints = new Map<string, SkPaint>();
+
+function inColor(color: string, style = PaintStyle.Fill) {
+  const paint = paints.get(style + color) ?? newPaint(color, style);
+  paints.set(style + color, paint);
+  return paint;
+}
+
+function pen({color, width}: {color: string; width: number}) {
+  const paint = inColor(color, PaintStyle.Stroke);
+  paint.setStrokeWidth(width);
+  // Rounding is costly, and shows only on a wide stroke.
+  paint.setStrokeCap(width > 5 ? StrokeCap.Round : StrokeCap.Square);
+  paint.setStrokeJoin(width > 5 ? StrokeJoin.Round : StrokeJoin.Bevel);
+  return paint;
+}
+
+function paintStroke(canvas: SkCanvas, shape: CanvasShape & {kind: 'stroke'}) {
+  const commands: number[][] = [];
+  for (const run of shape.runs) {
+    run.forEach(({x, y}, index) =>
+      commands.push([index ? PathVerb.Line : PathVerb.Move, x, y]),
+    );
+  }
+  const path = Skia.Path.MakeFromCmds(commands);
+  if (path) {
+    canvas.drawPath(path, pen(shape));
+    path.dispose();
+  }
 }
 
 const rounded = (rect: Box, radius: number) => ({rect, rx: radius, ry: radius});
 
+const textWidths = new Map<string, number>();
+
+function textWidth(text: string, fonts: Fonts) {
+  const width = textWidths.get(text) ?? fonts.text.getTextWidth(text);
+  textWidths.set(text, width);
+  return width;
+}
+
 function paintShape(canvas: SkCanvas, shape: CanvasShape, fonts: Fonts) {
   switch (shape.kind) {
-    case 'stroke': {
-      const path = Skia.Path.MakeFromCmds(
-        shape.runs.flatMap(run =>
-          run.map(({x, y}, index) => [
-            index ? PathVerb.Line : PathVerb.Move,
-            x,
-            y,
-          ]),
-        ),
-      );
-      if (path) {
-        stroke.setStrokeWidth(shape.width);
-        canvas.drawPath(path, inColor(shape.color, stroke));
-        path.dispose();
-      }
-      return;
-    }
+    case 'stroke':
+      return paintStroke(canvas, shape);
     case 'disc': {
       const {at, radius, color} = shape;
       return canvas.drawCircle(at.x, at.y, radius, inColor(color));
     }
     case 'ring':
-      stroke.setStrokeWidth(shape.width);
       return canvas.drawCircle(
         shape.at.x,
         shape.at.y,
         shape.radius,
-        inColor(shape.color, stroke),
+        pen(shape),
       );
     case 'plate': {
       const {box, text} = shape;
       const centre = centreOf(box);
-      const width = fonts.text.getTextWidth(text);
+      const width = textWidth(text, fonts);
       canvas.drawRRect(rounded(box, 6), inColor(shape.color));
       canvas.save();
       canvas.translate(centre.x, centre.y + 0.355 * labelSizes.font);
@@ -104,7 +129,7 @@ function paintShape(canvas: SkCanvas, shape: CanvasShape, fonts: Fonts) {
 
 /** The caller disposes of the picture. */
 export function record(painting: Painting): SkPicture {
-  const {image, size, fonts, contrast, magnifier, viewport} = painting;
+  const {image, fonts, contrast, magnifier, viewport} = painting;
   const recorder = Skia.PictureRecorder();
   const frame = {x: 0, y: 0, ...viewport.frame};
   const canvas = recorder.beginRecording(frame);
@@ -114,7 +139,7 @@ export function record(painting: Painting): SkPicture {
     canvas.clipRRect(rounded(box, radius), ClipOp.Intersect, true);
     canvas.drawPaint(inColor(photoColors.ground));
     canvas.translate(box.x, box.y);
-    paintPhoto(canvas, image, size, scene.viewport, contrast);
+    paintPhoto(canvas, image, painting, scene.viewport, contrast);
     scene.shapes.forEach(shape => paintShape(canvas, shape, fonts));
     canvas.restore();
   }

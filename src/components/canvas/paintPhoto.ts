@@ -27,7 +27,7 @@ const creases = Skia.RuntimeEffect.Make(`
       near += photo.eval(at + float2(cos(turn), sin(turn)) * reach * 0.05).g / 4.0;
     }
     float relief = (near - around) / (around + 0.08);
-    return half4(half3(clamp(0.42 + 0.45 * around + 3.2 * relief, 0.0, 1.0)), 1.0);
+    return half4(half3(clamp(0.4 + 0.45 * around + 5.0 * relief, 0.0, 1.0)), 1.0);
   }
 `);
 
@@ -48,7 +48,7 @@ export function paintPhoto(
     MipmapMode.Linear,
   );
   const enhanced = contrast
-    ? creases?.makeShaderWithChildren([Math.max(width, height) / 110], [plain])
+    ? creases?.makeShaderWithChildren([Math.max(width, height) / 90], [plain])
     : undefined;
   const paint = Skia.Paint();
   paint.setShader(enhanced ?? plain);

@@ -1,5 +1,4 @@
 import {
-  clamp,
   isWithin,
   labelSizes,
   layOutLabels,
@@ -7,13 +6,13 @@ import {
   placeAt,
   point,
   squareTo,
-  textSize,
   toView,
 } from '../../../rules/geometry';
 import type {
   Label,
   LabelOptions,
   Path,
+  PlacedMoment,
   Point,
   Trace,
   Viewport,
@@ -22,7 +21,7 @@ import type {LifeMoment} from '../../../rules/moments';
 import {eventLooks} from '../../theme/eventLooks';
 import {photoColors} from '../../theme/lines';
 import type {IconName} from '../Icon';
-import {cased, centreOf, dot, labelShapes, lineShapes} from '../lineShapes';
+import {cased, centreOf, labelShapes, lineShapes} from '../lineShapes';
 import type {Shape} from '../lineShapes';
 
 type At = Point<'view'>;
@@ -62,17 +61,28 @@ function badgeShapes(
   ];
 }
 
+type Options = Pick<LabelOptions<LifeMoment>, 'covered' | 'named'> & {
+  highlightId?: string;
+};
+
+function spotShapes(
+  {at, moment}: PlacedMoment<LifeMoment>,
+  viewport: Viewport,
+): Shape[] {
+  const spot = toView(viewport, at);
+  return isWithin(spot, viewport.frame)
+    ? [
+        {kind: 'disc', at: spot, radius: 4.25, color: photoColors.light},
+        {kind: 'disc', at: spot, radius: 3, color: colorOf(moment)},
+      ]
+    : [];
+}
+
 /** Lines with their ages and events. The labels are returned too, to know what a tap hit. */
 export function drawTraces(
   traces: LifeTrace[],
   viewport: Viewport,
-  {
-    highlightId,
-    ...options
-  }: {highlightId?: string} & Pick<
-    LabelOptions<LifeMoment>,
-    'covered' | 'named'
-  > = {},
+  {highlightId, ...options}: Options = {},
 ) {
   const labels = layOutLabels(traces, viewport, {
     isUrgent: ({id, event}) =>
@@ -87,21 +97,13 @@ export function drawTraces(
     .map(({band}) => band.map(each => toView(viewport, each)));
   const ties = badges.map(({anchor, box}) => [anchor, centreOf(box)]);
   const shapes: CanvasShape[] = [
-    {kind: 'stroke', runs: bands, color: photoColors.band, width: 12},
+    {kind: 'stroke', runs: bands, color: photoColors.casing, width: 14},
+    {kind: 'stroke', runs: bands, color: photoColors.light, width: 12},
     ...cased(ties, photoColors.light, 1.25),
-    ...labelShapes(
-      labels,
-      traces.flatMap(trace => lineShapes(trace, viewport)),
-    ),
-    ...placed.flatMap(({at, moment}): CanvasShape[] => {
-      const spot = toView(viewport, at);
-      return isWithin(spot, viewport.frame)
-        ? [
-            {kind: 'disc', at: spot, radius: 4.25, color: photoColors.light},
-            {kind: 'disc', at: spot, radius: 3, color: colorOf(moment)},
-          ]
-        : [];
-    }),
+    ...labelShapes(labels, [
+      ...traces.flatMap(trace => lineShapes(trace, viewport)),
+      ...placed.flatMap(moment => spotShapes(moment, viewport)),
+    ]),
     ...badges.flatMap(badge =>
       badgeShapes(badge, badge.moment.id === highlightId),
     ),
@@ -134,26 +136,8 @@ export function widthShapes(path: Path, viewport: Viewport): CanvasShape[] {
     moved(end, across, 7),
   ]);
   return path.length > 0
-    ? cased([ends, ...stops], photoColors.light, 1.25)
+    ? cased([ends, ...stops], photoColors.light, 1.75)
     : [];
-}
-
-/** The place being read, with its text held clear of the finger. */
-export function cursorShapes(at: At, text: string, {frame}: Viewport) {
-  const {width} = textSize(text);
-  const box = {
-    x: clamp(at.x - width / 2, 0, frame.width - width),
-    y: at.y > 80 ? at.y - 70 : at.y + 46,
-    width,
-    height: 24,
-  };
-  const color = photoColors.highlight;
-  const shapes: CanvasShape[] = [
-    ...cased([[at, centreOf(box)]], color, 2),
-    ...dot(at, 7, color),
-    {kind: 'plate', box, text, color, textColor: photoColors.dark},
-  ];
-  return isWithin(at, frame) ? shapes : [];
 }
 
 /** A magnified view of a dragged point, in the corner that the finger leaves free. */
@@ -171,7 +155,7 @@ export function magnifierAt(
   const middle = point<'view'>(side / 2, side / 2);
   const runs = [path.points.map(each => toView(view, each))];
   const shapes: CanvasShape[] = [
-    {kind: 'stroke', runs, color, width: 1},
+    ...cased(runs, color, 1),
     ...ring(middle, 9, photoColors.highlight),
     ...ring(middle, side / 2 - 1, photoColors.light),
   ];

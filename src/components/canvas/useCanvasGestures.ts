@@ -27,12 +27,14 @@ export function useCanvasGestures(touches: Touches) {
   });
 
   const gesture = useMemo(() => {
-    let start = point<'view'>(0, 0);
-    let drag: Drag | undefined;
-    let mostFingers = 0;
+    // On phones the worklets plugin gives each callback its own copy of a `let`.
+    const touch: {start: At; drag?: Drag; mostFingers: number} = {
+      start: point(0, 0),
+      mostFingers: 0,
+    };
     const letGo = (kept: boolean) => {
-      drag?.end?.(kept);
-      drag = undefined;
+      touch.drag?.end?.(kept);
+      touch.drag = undefined;
     };
     const pan = Gesture.Pan()
       .withTestId('drag')
@@ -40,20 +42,20 @@ export function useCanvasGestures(touches: Touches) {
       .minDistance(slack)
       .averageTouches(true)
       .onBegin(event => {
-        start = placeOf(event);
+        touch.start = placeOf(event);
       })
       .onStart(event => {
         if (event.numberOfPointers === 1) {
-          drag = latest.current.grab?.(start);
-          drag?.move(placeOf(event));
+          touch.drag = latest.current.grab?.(touch.start);
+          touch.drag?.move(placeOf(event));
         }
       })
       .onChange(event => {
         if (event.numberOfPointers > 1) {
           letGo(false);
         }
-        if (drag) {
-          drag.move(placeOf(event));
+        if (touch.drag) {
+          touch.drag.move(placeOf(event));
         } else {
           latest.current.pan(event.changeX, event.changeY);
         }
@@ -71,10 +73,10 @@ export function useCanvasGestures(touches: Touches) {
       // Aiming at a faint crease takes its time.
       .maxDuration(5000)
       .onTouchesDown(({numberOfTouches}) => {
-        mostFingers = numberOfTouches;
+        touch.mostFingers = numberOfTouches;
       })
       .onEnd((event, completed) => {
-        if (completed && mostFingers < 2) {
+        if (completed && touch.mostFingers < 2) {
           latest.current.onTap?.(placeOf(event));
         }
       });

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {useMemo, useState} from 'react';
 import {
   confined,
@@ -34,12 +35,12 @@ export function useViewport(
   {width, height}: Size,
   focus: Box | null = null,
   /** Room around a framed part, for labels and buttons. */
-  padding = 46,
+  padding = 52,
 ): ViewportControls {
   const [frame, setFrame] = useState<Size | null>(null);
   const [aim, setAim] = useState<Aim>({part: focus});
   const [lastFocus, setLastFocus] = useState(focus);
-  if (focus !== lastFocus) {
+  if (!isEqual(focus, lastFocus)) {
     setLastFocus(focus);
     setAim({part: focus});
   }

@@ -9,7 +9,7 @@ import {
   Tools,
   underTools,
 } from '../../../components/canvas/CanvasControls';
-import {MarkerTargets} from '../../../components/canvas/MarkerTargets';
+
 import {PhotoCanvas} from '../../../components/canvas/PhotoCanvas';
 import {drawTraces} from '../../../components/canvas/shapes';
 import {useViewport} from '../../../components/canvas/useViewport';
@@ -54,7 +54,12 @@ function Pane({
 }: PaneProps) {
   const canvasPhoto = useCanvasPhoto(photo);
   const traces = useMemo(
-    () => (showLines ? lines.map(line => traceOf<never>(line, photo)) : []),
+    () =>
+      showLines
+        ? lines.map(line =>
+            traceOf<never>({...line, timelineEnabled: false}, photo),
+          )
+        : [],
     [showLines, lines, photo],
   );
   const frame = link.viewport?.frame;
@@ -65,7 +70,6 @@ function Pane({
     opening && link.viewport ? follow(opening, link.viewport, sheet) : null;
   const shapes = viewport
     ? drawTraces(traces, viewport, {
-        named: false,
         covered: [underTools(viewport.frame, 2)],
       }).shapes
     : [];
@@ -73,9 +77,8 @@ function Pane({
     <PhotoCanvas
       {...link}
       {...{viewport, shapes, contrast}}
-      photo={canvasPhoto}>
-      {viewport && <MarkerTargets {...{traces, photo, viewport}} />}
-    </PhotoCanvas>
+      photo={canvasPhoto}
+    />
   );
 }
 

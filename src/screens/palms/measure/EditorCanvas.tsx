@@ -12,6 +12,7 @@ import {
   ContrastTool,
   Tools,
   underCaption,
+  underHint,
   underTools,
   ZoomTool,
 } from '../../../components/canvas/CanvasControls';
@@ -110,8 +111,12 @@ export function EditorCanvas({
         ...others.flatMap(other => lineShapes(other, viewport, 1.25)),
         ...(step === 'ages' ? [] : widthShapes(width, viewport)),
         ...drawTraces([trace], viewport, {
-          covered: [underTools(viewport.frame, 2), underCaption(length)],
-          named: step === 'ages',
+          covered: [
+            underTools(viewport.frame, 2),
+            underCaption(length),
+            underHint(viewport.frame),
+          ],
+          named: false,
         }).shapes,
         ...(step === 'ages' && draft.points.length > 1
           ? []

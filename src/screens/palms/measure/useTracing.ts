@@ -1,3 +1,4 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {draftOf, fieldsOf} from '../../../../rules/lineDraft';
@@ -23,6 +24,7 @@ export type Keeper = ReturnType<typeof useKept<Tracing>>;
 
 /** Edits a line, keeps the unsaved work, and saves it together with the palm width. */
 export function useTracing({image}: Palm, start: Tracing, keeper: Keeper) {
+  const navigation = useNavigation();
   const {records} = useServices();
   const [{lineId, opened}] = useState(start);
   const editing = useEditing(start.draft);
@@ -76,7 +78,11 @@ export function useTracing({image}: Palm, start: Tracing, keeper: Keeper) {
       if (widthOnly) {
         toast('Palm width saved');
       }
-      leave();
+      leave(() =>
+        navigation.dispatch(
+          StackActions.popTo('PalmViewer', {imageId: image.id}, {merge: true}),
+        ),
+      );
     });
 
   return {editing, lineId, widthOnly, save, saving: busy};

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   agesCovered,
@@ -67,19 +68,21 @@ function LineRow({line, image}: {line: MeasuredLine; image: PalmImage}) {
   );
 }
 
-export const LinesCard = ({
+export const LinesCard = memo(function Listed({
   lines,
   image,
 }: {
   lines: MeasuredLine[];
   image: PalmImage;
-}) => (
-  <Card title="Measured lines" gap={8}>
-    {lines.map(line => (
-      <LineRow key={line.id} line={line} image={image} />
-    ))}
-  </Card>
-);
+}) {
+  return (
+    <Card title="Measured lines" gap={8}>
+      {lines.map(line => (
+        <LineRow key={line.id} line={line} image={image} />
+      ))}
+    </Card>
+  );
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', marginRight: -10},

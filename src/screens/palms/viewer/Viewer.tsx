@@ -1,20 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState} from 'react';
-import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import isEqual from 'fast-deep-equal';
-import {distinctNames, traceOf} from '../../../../rules/geometry';
-import {lineName, lineTypeNames} from '../../../../rules/labels';
-import {Button} from '../../../components/Button';
+import {traceOf} from '../../../../rules/geometry';
 import {partWith} from '../../../components/canvas/CanvasControls';
-import {Pills} from '../../../components/Choices';
-import {Text} from '../../../components/Text';
+
 import {sizes, usePalette} from '../../../theme';
-import {lineColors} from '../../../theme/lines';
-import type {MeasuredLine} from '../../../types/records';
+
 import {ConflictNotice} from '../../shared/ConflictNotice';
 import {CanvasLayout} from '../CanvasLayout';
 import type {Palm} from '../usePalm';
 import {EventsOnLines} from './EventsOnLines';
+import {LinesBar} from './LinesBar';
 import {LinesCard} from './LinesCard';
 import {PhotoDetails} from './PhotoDetails';
 import type {Reading} from './reading';
@@ -28,18 +24,8 @@ type Props = {
   onReplaced: (imageId: string) => void;
 };
 
-const lineOptions = (lines: MeasuredLine[]) =>
-  distinctNames(lines, line =>
-    line.lineType === 'custom' ? lineName(line) : lineTypeNames[line.lineType],
-  ).map(({line, name}) => ({
-    value: line.id,
-    title: name,
-    color: lineColors[line.lineType],
-  }));
-
 export function Viewer({palm, eventId, onReplaced}: Props) {
   const {image, lines, moments, events, birthDate} = palm;
-  const navigation = useNavigation();
   const palette = usePalette();
   const {height} = useWindowDimensions();
   const scroll = useRef<ScrollView>(null);
@@ -55,7 +41,10 @@ export function Viewer({palm, eventId, onReplaced}: Props) {
   );
   const alone = all.find(({line}) => line.id === aloneId);
   const traces = useMemo(() => (alone ? [alone] : all), [alone, all]);
-  const [focus, setFocus] = useState(eventId ? partWith(all) : null);
+  const timed = traces.filter(trace => trace.scale);
+  // Several age timelines cannot be read at the size of the whole photo.
+  const closeUp = alone || enlarged || eventId || timed.length > 1;
+  const focus = closeUp ? partWith(traces) : null;
 
   const onRead = useCallback((next: Reading | null) => {
     setReading(last => (isEqual(last, next) ? last : next));
@@ -64,50 +53,21 @@ export function Viewer({palm, eventId, onReplaced}: Props) {
     }
   }, []);
 
-  function showAlone(lineId: string | null) {
-    setAloneId(lineId);
-    setFocus(partWith(all.filter(({line}) => !lineId || line.id === lineId)));
-  }
-
-  function enlarge(on: boolean) {
-    setEnlarged(on);
-    setFocus(partWith(traces));
-  }
-
   return (
     <CanvasLayout
       panelHeight={enlarged ? undefined : Math.round(height * 0.36)}
       canvas={
         <ViewerCanvas
           {...{palm, traces, focus, reading, onRead, enlarged}}
-          onEnlarge={enlarge}
+          onEnlarge={setEnlarged}
         />
       }>
-      <View style={[styles.bar, {borderColor: palette.border}]}>
-        <View style={styles.fill}>
-          {lines.length > 1 ? (
-            <Pills
-              scroll
-              label="Lines shown"
-              hideLabel
-              options={[{value: null, title: 'All'}, ...lineOptions(lines)]}
-              value={alone ? aloneId : null}
-              onChange={showAlone}
-            />
-          ) : (
-            <Text tone="secondary">
-              {lines.length === 0
-                ? 'No lines measured yet.'
-                : 'Measure adds another line.'}
-            </Text>
-          )}
-        </View>
-        <Button
-          icon="timeline"
-          title="Measure"
-          onPress={() => navigation.navigate('Measure', {imageId: image.id})}
-        />
-      </View>
+      <LinesBar
+        imageId={image.id}
+        lines={lines}
+        aloneId={alone ? aloneId : null}
+        onChange={setAloneId}
+      />
       <ScrollView
         ref={scroll}
         keyboardShouldPersistTaps="handled"
@@ -119,7 +79,7 @@ export function Viewer({palm, eventId, onReplaced}: Props) {
         {reading && <ReadingCard {...{palm, traces, reading, onRead}} />}
         <ConflictNotice kind="image" record={image} />
         {lines.length > 0 && <LinesCard lines={lines} image={image} />}
-        {traces.some(trace => trace.scale) && (
+        {timed.length > 0 && (
           <EventsOnLines {...{events, moments, birthDate, traces, onRead}} />
         )}
         <PhotoDetails {...palm} onReplaced={onReplaced} />
@@ -129,15 +89,6 @@ export function Viewer({palm, eventId, onReplaced}: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: sizes.margin,
-    paddingVertical: 6,
-    borderBottomWidth: 1,
-  },
-  fill: {flex: 1},
   cards: {padding: sizes.margin, gap: sizes.margin},
   hidden: {display: 'none'},
 });

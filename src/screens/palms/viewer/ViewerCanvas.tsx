@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {ageOn, ageText} from '../../../../rules/ages';
 import {dayOf} from '../../../../rules/dates';
 import {pointAt, toView} from '../../../../rules/geometry';
@@ -13,9 +13,10 @@ import {
   underTools,
   ZoomTool,
 } from '../../../components/canvas/CanvasControls';
+import {Cursor} from '../../../components/canvas/Cursor';
 import {MarkerTargets} from '../../../components/canvas/MarkerTargets';
 import {PhotoCanvas} from '../../../components/canvas/PhotoCanvas';
-import {cursorShapes, drawTraces} from '../../../components/canvas/shapes';
+import {drawTraces} from '../../../components/canvas/shapes';
 import type {LifeTrace} from '../../../components/canvas/shapes';
 import {useViewport} from '../../../components/canvas/useViewport';
 import {dayText} from '../../../utils/dateText';
@@ -57,20 +58,28 @@ export function ViewerCanvas({
     reading && 'eventId' in reading ? reading.eventId : undefined;
   const highlighted = moments.find(({id}) => id === highlightId);
   const found = locate(reading, traces);
-  const cursor =
-    viewport &&
-    found &&
-    cursorShapes(
-      toView(viewport, pointAt(found.trace.path, found.fraction)),
-      ageAndYear(found.age, birthDate),
-      viewport,
+  // Events would crowd every line, so one line carries them: the one being read, else the first.
+  const carrier =
+    found?.trace ?? traces.find(trace => trace.moments.length > 0);
+  const drawn = useMemo(() => {
+    const thinned = traces.map(trace =>
+      trace === carrier
+        ? trace
+        : {
+            ...trace,
+            moments: trace.moments.filter(
+              ({moment}) => moment.id === highlightId,
+            ),
+          },
     );
-  const drawn =
-    viewport &&
-    drawTraces(traces, viewport, {
-      highlightId,
-      covered: [underTools(viewport.frame, 3), underCaption(caption)],
-    });
+    return (
+      viewport &&
+      drawTraces(thinned, viewport, {
+        highlightId,
+        covered: [underTools(viewport.frame, 3), underCaption(caption)],
+      })
+    );
+  }, [traces, carrier, viewport, highlightId, caption]);
 
   function grab(start: Point<'view'>) {
     const trace = viewport && timedLineAt(traces, viewport, start);
@@ -83,12 +92,19 @@ export function ViewerCanvas({
     <PhotoCanvas
       {...controls}
       {...{photo, contrast, grab}}
-      shapes={[...(drawn?.shapes ?? []), ...(cursor ?? [])]}
+      shapes={drawn?.shapes ?? []}
       onTap={at =>
-        drawn && onRead(readTap(traces, drawn.labels, viewport, at))
+        drawn && viewport && onRead(readTap(traces, drawn.labels, viewport, at))
       }>
       {viewport && (
         <MarkerTargets traces={traces} photo={image} viewport={viewport} />
+      )}
+      {viewport && found && (
+        <Cursor
+          at={toView(viewport, pointAt(found.trace.path, found.fraction))}
+          frame={viewport.frame}
+          text={ageAndYear(found.age, birthDate)}
+        />
       )}
       <Caption edge="top">{caption}</Caption>
       {enlarged && highlighted?.event && (
