@@ -1,4 +1,4 @@
-import {createHash, randomBytes} from 'node:crypto';
+import {createHash, randomInt} from 'node:crypto';
 import type {z} from 'zod';
 import {
   linkRefusals,
@@ -13,6 +13,15 @@ import type {AccountWrite} from '../records/accountWrite';
 import {toRow, type LiveRow} from '../records/rows';
 
 const TOKEN_CHARACTERS = 21;
+/** No "-" or "_", which chat apps take for formatting or leave off the end of a link. */
+const TOKEN_ALPHABET =
+  'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
+
+const newToken = () =>
+  Array.from(
+    {length: TOKEN_CHARACTERS},
+    () => TOKEN_ALPHABET[randomInt(TOKEN_ALPHABET.length)],
+  ).join('');
 
 /** An id that follows from a text and does not reveal it. */
 export const idFrom = (text: string) =>
@@ -43,9 +52,7 @@ export async function createLink(
   now: number,
 ) {
   await write.get('client', clientId);
-  const token = randomBytes(TOKEN_CHARACTERS)
-    .toString('base64url')
-    .slice(0, TOKEN_CHARACTERS);
+  const token = newToken();
   // The token leads to the record by its id, so it needs no index of its own.
   return write.save('link', idFrom(token), {
     clientId,
