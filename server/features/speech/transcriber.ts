@@ -4,6 +4,9 @@ import type {Sound} from '../../../rules/wav';
 import type {SpeechModel} from './model';
 import {phrasesOf} from './phrases';
 
+/** Moonshine can take the breath before a phrase for its end, and say nothing. A later start helps. */
+const SKIPPED_SECONDS = [0, 0.15, 0.3];
+
 /** Turns sound into text on a background thread. The model is loaded on first use. */
 export function createTranscriber(model: SpeechModel) {
   // One phrase at a time leaves the other cores to requests, and lets a short
@@ -11,14 +14,21 @@ export function createTranscriber(model: SpeechModel) {
   const inTurn = pLimit(1);
   let recognizer: OfflineRecognizer | undefined;
 
-  async function recognise(phrase: Sound): Promise<string> {
+  async function recognise({samples, sampleRate}: Sound): Promise<string> {
     const sherpa = (await import('sherpa-onnx-node')).default;
     recognizer ??= await sherpa.OfflineRecognizer.createAsync({
       modelConfig: {...model.config, numThreads: 1},
     });
-    const stream = recognizer.createStream();
-    stream.acceptWaveform(phrase);
-    return (await recognizer.decodeAsync(stream)).text.trim();
+    for (const seconds of SKIPPED_SECONDS) {
+      const stream = recognizer.createStream();
+      const start = Math.round(seconds * sampleRate);
+      stream.acceptWaveform({samples: samples.slice(start), sampleRate});
+      const text = (await recognizer.decodeAsync(stream)).text.trim();
+      if (text) {
+        return text;
+      }
+    }
+    return '';
   }
 
   return async function transcribe(sound: Sound): Promise<string> {
