@@ -2,9 +2,9 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {decodeWav, encodeWav} from '../../rules/wav';
 
-// Made with: espeak-ng -v en-gb -s 160 --stdout "$sentence" | sox - -r 16000 sentence.wav gain -3
-export const sentence =
-  'She moved to the city and started a new job in the summer.';
+// A synthetic voice. To remake the file:
+//   espeak-ng -v en-us -s 150 --stdout "$sentence" | sox -R - -r 16000 sentence.wav gain -3
+export const sentence = 'She started a new job and bought a house.';
 export const sentenceFile = join(__dirname, 'files', 'sentence.wav');
 
 const SAMPLE_RATE = 16_000;
