@@ -2,6 +2,7 @@ import {Overlay} from '@rneui/themed';
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {sizes, usePalette} from '../theme';
+import {DialogWindow} from './DialogWindow';
 import {Text} from './Text';
 
 type Props = {
@@ -18,6 +19,7 @@ export function Dialog({title, onClose, children, footer}: Props) {
   return (
     <Overlay
       isVisible
+      ModalComponent={DialogWindow}
       aria-label={title}
       onBackdropPress={onClose}
       pressableProps={{accessible: false, tabIndex: -1}}

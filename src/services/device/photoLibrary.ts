@@ -9,20 +9,12 @@ import {VisionCamera} from 'react-native-vision-camera';
 import {Problem} from '../../utils/problem';
 import type {PhotoLibrary, PickedFile} from './photo.types';
 
-const DIALOG_CLOSING_MILLISECONDS = 400;
 const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 
 async function filesFrom(
-  launch: () => Promise<ImagePickerResponse>,
+  picking: Promise<ImagePickerResponse>,
 ): Promise<PickedFile[]> {
-  const onIos = Platform.OS === 'ios';
-  if (onIos) {
-    // A picker shown over a dialog that is closing would close with it.
-    await new Promise(resolve =>
-      setTimeout(resolve, DIALOG_CLOSING_MILLISECONDS),
-    );
-  }
-  const {assets = [], errorCode, errorMessage = errorCode} = await launch();
+  const {assets = [], errorCode, errorMessage = errorCode} = await picking;
   if (errorCode) {
     throw new Problem(
       errorCode,
@@ -31,7 +23,7 @@ async function filesFrom(
   }
   return assets.map(({uri = '', fileName}, index) => ({
     // iOS replaces the name with a random one.
-    name: (!onIos && fileName) || `Photo ${index + 1}`,
+    name: (Platform.OS !== 'ios' && fileName) || `Photo ${index + 1}`,
     uri,
     bytes: () => new File(uri).bytes(),
   }));
@@ -39,7 +31,7 @@ async function filesFrom(
 
 export const photoLibrary: PhotoLibrary = {
   pick: several =>
-    filesFrom(() =>
+    filesFrom(
       launchImageLibrary({
         mediaType: 'photo',
         selectionLimit: several ? 0 : 1,
@@ -51,7 +43,7 @@ export const photoLibrary: PhotoLibrary = {
   // The picker leaves asking to an app that declares the camera permission.
   shoot: async () =>
     (await VisionCamera.requestCameraPermission())
-      ? filesFrom(() => launchCamera({mediaType: 'photo'}))
+      ? filesFrom(launchCamera({mediaType: 'photo'}))
       : null,
 
   release(files) {
