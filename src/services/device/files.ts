@@ -1,4 +1,5 @@
 import {
+  CachesDirectoryPath,
   copyFile,
   exists,
   moveFile,
@@ -45,7 +46,11 @@ export const photos: PhotoFolder = {
     await removePath(pathOf(name));
     await removePath(partialOf(name));
   },
-  clear: () => removePath(folder),
+  async clear() {
+    await removePath(folder);
+    // Photos that were prepared and never saved, such as a face on a cancelled form.
+    await removePath(`${CachesDirectoryPath}/ImageManipulator`);
+  },
   removeTemporary: uri => removePath(pathFromUri(uri)),
   // React Native's FormData streams a file that is described this way.
   formPart: async (uri, type) => ({uri, type, name: 'file'}) as unknown as Blob,
