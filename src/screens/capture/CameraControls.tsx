@@ -4,6 +4,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {CameraState} from '../../context/camera';
 import {usePalette} from '../../theme';
+import {useIsSideways} from './PhotoStage';
 
 type Props = {
   camera: CameraState;
@@ -33,7 +34,7 @@ export function CameraControls({
 }: Props) {
   const palette = usePalette();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, useIsSideways() && styles.upright]}>
       <Touchable
         aria-label="Library"
         disabled={busy}
@@ -73,8 +74,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',
-    paddingVertical: 18,
+    padding: 18,
   },
+  upright: {flex: 1, flexDirection: 'column-reverse'},
   side: {minWidth: 72, alignItems: 'center'},
   ring: {width: 76, height: 76, padding: 4, borderWidth: 4, borderRadius: 38},
   disc: {flex: 1, justifyContent: 'center', borderRadius: 30},

@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {handNames} from '../../../rules/labels';
 import type {Hand} from '../../../rules/records';
 import {Text} from '../../components/Text';
@@ -19,6 +18,7 @@ import type {ScreenProps} from '../../types/routes';
 import {CameraControls} from './CameraControls';
 import {HandOutline} from './HandOutline';
 import {NoCamera} from './NoCamera';
+import {PhotoStage} from './PhotoStage';
 import {SavedPanel} from './SavedPanel';
 import {useSavePhotos, type SavedPhoto} from './useSavePhotos';
 
@@ -30,7 +30,6 @@ const guidance = (hand: Hand) =>
 export function CaptureScreen({navigation, route}: ScreenProps<'Capture'>) {
   const {clientId, hand = 'unknown'} = route.params ?? {};
   const palette = usePalette();
-  const {bottom} = useSafeAreaInsets();
   const focused = useIsFocused();
   const {pick} = usePhotoPicker();
   const save = useSavePhotos(clientId);
@@ -66,28 +65,33 @@ export function CaptureScreen({navigation, route}: ScreenProps<'Capture'>) {
   return (
     <View style={[styles.fill, {backgroundColor: palette.photo}]}>
       {/* The camera keeps running under the panel, so the other hand needs no wait. */}
-      <View
-        aria-hidden={covered}
-        style={[styles.fill, {paddingBottom: bottom}]}>
-        <Text center tone="onPhoto" style={styles.guidance}>
-          {guidance(hand)}
-        </Text>
-        <View style={styles.fill}>
-          <Viewfinder
-            key={attempt}
-            ref={shutter}
-            active={focused}
-            torch={torch && !saved}
-            onState={setCamera}
-          />
-          <HandOutline left={hand === 'left'} />
-        </View>
-        {!covered && (
-          <CameraControls
-            {...{camera, busy, torch, onShutter, onLibrary}}
-            onTorch={setTorch}
-          />
-        )}
+      <View aria-hidden={covered} style={styles.fill}>
+        <PhotoStage
+          background={palette.photo}
+          picture={
+            <>
+              <Text center tone="onPhoto" style={styles.guidance}>
+                {guidance(hand)}
+              </Text>
+              <View style={styles.fill}>
+                <Viewfinder
+                  key={attempt}
+                  ref={shutter}
+                  active={focused}
+                  torch={torch && !saved}
+                  onState={setCamera}
+                />
+                <HandOutline left={hand === 'left'} />
+              </View>
+            </>
+          }>
+          {!covered && (
+            <CameraControls
+              {...{camera, busy, torch, onShutter, onLibrary}}
+              onTorch={setTorch}
+            />
+          )}
+        </PhotoStage>
       </View>
       {noCamera && !saved && (
         <View

@@ -1,5 +1,4 @@
 import {Image, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {handNames} from '../../../rules/labels';
 import type {Hand} from '../../../rules/records';
 import {Button, ButtonRow} from '../../components/Button';
@@ -10,6 +9,7 @@ import {useTask} from '../../context/feedback';
 import {usePhotoUri, useRecord} from '../../context/records';
 import {useServices} from '../../context/services';
 import {column, sizes, usePalette} from '../../theme';
+import {PhotoStage, useIsSideways} from './PhotoStage';
 import type {SavedPhoto} from './useSavePhotos';
 
 const handOptions = [
@@ -30,7 +30,7 @@ type Props = {
 /** The photo just saved, and what usually comes next. All of it is optional. */
 export function SavedPanel({saved, onOtherHand, onDetails, onDone}: Props) {
   const palette = usePalette();
-  const {bottom} = useSafeAreaInsets();
+  const sideways = useIsSideways();
   const {records} = useServices();
   const {run} = useTask('The hand was not saved');
   const isDraft = useRecord('client', saved.clientId).data?.isDraft ?? true;
@@ -43,18 +43,19 @@ export function SavedPanel({saved, onOtherHand, onDetails, onDone}: Props) {
 
   return (
     <View style={[StyleSheet.absoluteFill, {backgroundColor: palette.photo}]}>
-      <View style={styles.fill}>
-        {uri && (
-          <Image
-            source={{uri}}
-            accessibilityLabel={`${handNames[hand]}, just saved`}
-            resizeMode="contain"
-            style={styles.fill}
-          />
-        )}
-      </View>
-      <View style={{backgroundColor: palette.card, paddingBottom: bottom}}>
-        <View style={styles.sheet}>
+      <PhotoStage
+        background={palette.card}
+        picture={
+          uri && (
+            <Image
+              source={{uri}}
+              accessibilityLabel={`${handNames[hand]}, just saved`}
+              resizeMode="contain"
+              style={styles.fill}
+            />
+          )
+        }>
+        <View style={[styles.sheet, sideways && styles.beside]}>
           <View role="status" style={styles.heading}>
             <Icon name="check-circle" tone="successText" />
             <Text variant="title" style={styles.fill}>
@@ -81,7 +82,7 @@ export function SavedPanel({saved, onOtherHand, onDetails, onDone}: Props) {
             )}
           </ButtonRow>
         </View>
-      </View>
+      </PhotoStage>
     </View>
   );
 }
@@ -89,5 +90,6 @@ export function SavedPanel({saved, onOtherHand, onDetails, onDone}: Props) {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   sheet: {...column, gap: sizes.margin, padding: sizes.padding, paddingTop: 6},
+  beside: {width: 330},
   heading: {flexDirection: 'row', alignItems: 'center', gap: 8},
 });

@@ -1,26 +1,36 @@
+import type {Size} from '../../../rules/photos';
 import type {Picture, Turn} from './photo.types';
+
+const turned = ({width, height}: Size, turn?: Turn) =>
+  turn === 'rotate' ? {width: height, height: width} : {width, height};
 
 /** A browser's picture, from a file or from the camera. */
 export const bitmapPicture = (bitmap: ImageBitmap, turn?: Turn): Picture => ({
-  width: turn === 'rotate' ? bitmap.height : bitmap.width,
-  height: turn === 'rotate' ? bitmap.width : bitmap.height,
+  ...turned(bitmap, turn),
 
-  async saveJpeg({width, height}, quality) {
-    const canvas = new OffscreenCanvas(width, height);
+  async saveJpeg(size, quality) {
+    const source = turned(size, turn);
+    // Several times quicker than scaling while drawing.
+    const scaled = await createImageBitmap(bitmap, {
+      resizeWidth: source.width,
+      resizeHeight: source.height,
+      resizeQuality: 'high',
+    });
+    const canvas = new OffscreenCanvas(size.width, size.height);
     // The pixels are read back at once, so the graphics card would only add a round trip.
     const context = canvas.getContext('2d', {
       alpha: false,
       willReadFrequently: true,
     })!;
     context.fillStyle = 'white';
-    context.fillRect(0, 0, width, height);
-    context.imageSmoothingQuality = 'high';
+    context.fillRect(0, 0, size.width, size.height);
     if (turn === 'rotate') {
-      context.setTransform(0, height / width, -width / height, 0, width, 0);
+      context.setTransform(0, 1, -1, 0, size.width, 0);
     } else if (turn === 'mirror') {
-      context.setTransform(-1, 0, 0, 1, width, 0);
+      context.setTransform(-1, 0, 0, 1, size.width, 0);
     }
-    context.drawImage(bitmap, 0, 0, width, height);
+    context.drawImage(scaled, 0, 0);
+    scaled.close();
     const file = await canvas.convertToBlob({type: 'image/jpeg', quality});
     return {uri: URL.createObjectURL(file), bytes: file.size};
   },
