@@ -12,7 +12,6 @@ export const excludedFromBackup = new Set<string>();
 
 /** Over a real folder, with iOS's refusal to overwrite and both systems' refusal to unlink nothing. */
 export const fs = {
-  CachesDirectoryPath: `${sandbox}/Library/Caches`,
   LibraryDirectoryPath: `${sandbox}/Library`,
   DocumentDirectoryPath: `${sandbox}/Documents`,
   CachesDirectoryPath: sandbox,
