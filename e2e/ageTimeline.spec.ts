@@ -14,6 +14,8 @@ import {
   creasedPhoto,
   places,
   portrait,
+  savedLines,
+  upright,
 } from './support/palms';
 import {
   button,
@@ -25,11 +27,8 @@ import {
   test,
 } from './support/test';
 
-const upright = places([0.5, 0.2], [0.5, 0.8]);
 const timed = {points: upright, timelineEnabled: true};
 const pins = page => page.getByRole('button', {name: /^Pinned age/});
-const savedLines = async account =>
-  (await account.rows('line')).map(row => row.fields);
 
 test('Cheiro puts 35 and 56 on the crossings of the traced lines', async ({
   page,

@@ -16,6 +16,8 @@ import {
   creasedPhoto,
   places,
   portrait,
+  savedLines,
+  upright,
 } from './support/palms';
 import {
   button,
@@ -27,11 +29,9 @@ import {
   test,
 } from './support/test';
 
-const upright = places([0.5, 0.2], [0.5, 0.8]);
 const pixels = ([a, b], {width, height}) =>
   Math.hypot((a.x - b.x) * width, (a.y - b.y) * height);
-const savedLines = async account =>
-  (await account.rows('line')).map(row => row.fields);
+
 const labelsOf = elements =>
   elements.evaluateAll(all => all.map(each => each.getAttribute('aria-label')));
 

@@ -45,7 +45,7 @@ export function whyOffTheLine(
   return ages.min > max ? `After the scale ends at ${max}` : null;
 }
 
-export const nearbyYears = 2;
+const nearbyYears = 2;
 
 /** The events within two years of an age, nearest first. */
 export function eventsNear(moments: LifeMoment[], age: number): ClientEvent[] {

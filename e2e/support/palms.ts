@@ -55,3 +55,9 @@ export async function colorAt(page: Page, {x, y}: {x: number; y: number}) {
   }
   return green > red ? 'life line' : green < 90 ? 'crease' : 'skin';
 }
+
+/** A line down the middle, 160% of `addPalm`'s palm width. */
+export const upright = places([0.5, 0.2], [0.5, 0.8]);
+
+export const savedLines = async (account: Account) =>
+  (await account.rows('line')).map(row => row.fields);

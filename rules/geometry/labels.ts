@@ -168,26 +168,27 @@ export function layOutLabels<M extends Moment>(
     [1, 0, 0.85, 0.15, 0.7, 0.3, 0.5].some(tryAt);
   }
 
-  const addMoments = (line: Line, urgent: boolean) =>
-    line.trace.moments.forEach(placed => {
-      const {moment} = placed;
-      if (Boolean(isUrgent?.(moment)) === urgent) {
-        const side = line.outward(placed.direction);
-        const text = textOf?.(moment);
-        const size = text
-          ? textSize(text)
-          : {width: labelSizes.badge, height: labelSizes.badge};
-
-        add(
-          line,
-          {kind: 'moment', moment},
-          placed,
-          size,
-          [...fanOf(opposite(side)), ...(urgent ? [side] : [])],
-          {gaps: [10, 24, 38, 52], must: urgent},
-        );
+  function addMoments(line: Line, urgent: boolean) {
+    // A record can hold thousands of events, but a line has only so many places.
+    const full = new Set<string>();
+    for (const placed of line.trace.moments) {
+      const {moment, from, to, direction} = placed;
+      const text = textOf?.(moment);
+      const place = `${from} ${to} ${text}`;
+      if (Boolean(isUrgent?.(moment)) !== urgent || full.has(place)) {
+        continue;
       }
-    });
+      const side = line.outward(direction);
+      const size = text
+        ? textSize(text)
+        : {width: labelSizes.badge, height: labelSizes.badge};
+      const ways = [...fanOf(opposite(side)), ...(urgent ? [side] : [])];
+      const reach = {gaps: [10, 24, 38, 52], must: urgent};
+      if (!add(line, {kind: 'moment', moment}, placed, size, ways, reach)) {
+        full.add(place);
+      }
+    }
+  }
 
   // Among other lines, one that is small on the screen keeps its ages for a closer zoom.
   const roomy = lines.filter(

@@ -76,6 +76,15 @@ export function lineShapes(
 export const centreOf = ({x, y, width, height}: Box) =>
   point<'view'>(x + width / 2, y + height / 2);
 
+/** The dark edge that shows a light label on pale skin. */
+const edgeOf = ({x, y, width, height}: Box): Shape => ({
+  kind: 'plate',
+  box: {x: x - 0.75, y: y - 0.75, width: width + 1.5, height: height + 1.5},
+  color: photoColors.dark,
+  text: '',
+  textColor: photoColors.dark,
+});
+
 /** Lines with their ages and names. Each age is tied to its tick, from under the line. */
 export function labelShapes(labels: Label[], lines: Shape[]): Shape[] {
   const ties: Shape[] = [];
@@ -90,6 +99,9 @@ export function labelShapes(labels: Label[], lines: Shape[]): Shape[] {
         pin: [photoColors.light, photoColors.dark] as const,
       }[label.kind];
       const {box, text, anchor} = label;
+      if (label.kind !== 'age') {
+        plates.push(edgeOf(box));
+      }
       plates.push({kind: 'plate', box, text, color, textColor});
       if (label.kind !== 'name') {
         const tie = label.kind === 'pin' ? photoColors.light : own;

@@ -48,7 +48,7 @@ export const underTools = (frame: Size, count: number): Box => ({
 });
 
 /** The part of the photo that holds these lines; null without any. */
-export function partWith(traces: Trace[]): Box | null {
+export function partWith(traces: Pick<Trace, 'path'>[]): Box | null {
   const drawn = traces.filter(trace => trace.path.length > 0);
   return drawn.length > 0
     ? boundsOf(drawn.flatMap(trace => trace.path.points))

@@ -91,7 +91,12 @@ export function drawTraces(
     ...options,
   });
   const badges = labels.filter(label => label.kind === 'moment');
-  const placed = traces.flatMap(trace => trace.moments);
+  // Events of one age share a spot, which is drawn once.
+  const placed = traces.flatMap(trace => [
+    ...new Map(
+      trace.moments.map(each => [`${each.from} ${each.to}`, each]),
+    ).values(),
+  ]);
   const bands = placed
     .filter(({band}) => band.length > 0)
     .map(({band}) => band.map(each => toView(viewport, each)));

@@ -5,7 +5,7 @@ import {ageAtEvent} from '../../../../rules/ages';
 import {counted} from '../../../../rules/labels';
 import {eventsAround} from '../../../../rules/timeline';
 import {Card} from '../../../components/Card';
-import {Segments} from '../../../components/Choices';
+import {HandChoice} from '../../../components/HandChoice';
 import {IconRow} from '../../../components/Rows';
 import {FieldLabel, Text} from '../../../components/Text';
 import {useTask} from '../../../context/feedback';
@@ -18,12 +18,6 @@ import {EventRow} from '../EventRow';
 import type {Palm} from '../usePalm';
 import {PhotoDate} from './PhotoDate';
 import {PhotoNotes} from './PhotoNotes';
-
-const handOptions = [
-  {value: 'left', title: 'Left'},
-  {value: 'right', title: 'Right'},
-  {value: 'unknown', title: 'Unknown'},
-] as const;
 
 const eventsEachSide = 3;
 
@@ -97,10 +91,7 @@ export const PhotoDetails = memo(function Details({
           </Text>
           <SyncBadge kind="image" record={image} />
         </View>
-        <Segments
-          label="Hand"
-          hideLabel
-          options={handOptions}
+        <HandChoice
           value={image.hand}
           onChange={hand =>
             run(() => records.save({kind: 'image', id, fields: {hand}}))

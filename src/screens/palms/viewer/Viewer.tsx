@@ -1,7 +1,7 @@
 import {useCallback, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import isEqual from 'fast-deep-equal';
-import {traceOf} from '../../../../rules/geometry';
+import {pathOf, traceOf} from '../../../../rules/geometry';
 import {partWith} from '../../../components/canvas/CanvasControls';
 
 import {sizes, usePalette} from '../../../theme';
@@ -42,9 +42,15 @@ export function Viewer({palm, eventId, onReplaced}: Props) {
   const alone = all.find(({line}) => line.id === aloneId);
   const traces = useMemo(() => (alone ? [alone] : all), [alone, all]);
   const timed = traces.filter(trace => trace.scale);
-  // Several age timelines cannot be read at the size of the whole photo.
-  const closeUp = alone || enlarged || eventId || timed.length > 1;
-  const focus = closeUp ? partWith(traces) : null;
+  // At the size of the whole photo, only one long age timeline can be read.
+  const long = Math.max(image.width, image.height) / 2;
+  const crowded =
+    timed.length > 1 || timed.some(({path}) => path.length < long);
+  const palmWidth = {path: pathOf(image.reference ?? [], image)};
+  const focus =
+    alone || enlarged || eventId || crowded
+      ? partWith(alone ? traces : [...traces, palmWidth])
+      : null;
 
   const onRead = useCallback((next: Reading | null) => {
     setReading(last => (isEqual(last, next) ? last : next));
