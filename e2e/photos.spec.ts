@@ -2,43 +2,53 @@ import sharp from 'sharp';
 import * as photos from '../__tests__/support/photos';
 import {limits} from '../rules/limits';
 import {chooseFiles} from './support/chooseFiles';
-import {button, expect, openClient, shown, test as base} from './support/test';
+import {
+  button,
+  expect,
+  field,
+  openClient,
+  shown,
+  test as base,
+} from './support/test';
 
 const {photoSize, quadrantsOf, upright} = photos;
 
 /** A client's record, open in the app, and the server's copies of its photos. */
 const test = base.extend({
-  record: async ({page, product, account, openApp}, provide) => {
-    await account.addClient({name: 'Asha Rao'});
-    await openApp();
-    await openClient(page, 'Asha Rao');
-    const file = async (key: string) => {
-      const reply = await page.request.get(`${product.url}/files/${key}`, {
-        headers: {authorization: account.authorization},
+  record: [
+    async ({page, product, account, openApp}, provide) => {
+      await account.addClient({name: 'Asha Rao'});
+      await openApp();
+      await openClient(page, 'Asha Rao');
+      const file = async (key: string) => {
+        const reply = await page.request.get(`${product.url}/files/${key}`, {
+          headers: {authorization: account.authorization},
+        });
+        return reply.body();
+      };
+      await provide({
+        file,
+        async add(files: Record<string, Buffer>) {
+          await button(page, 'Add palm image').click();
+          await chooseFiles(page, 'Library', files);
+        },
+        /** Waits for this many to arrive. */
+        async stored(count: number) {
+          await expect
+            .poll(() => account.rows('image'), {timeout: 90_000})
+            .toHaveLength(count);
+          const rows = await account.rows('image');
+          return Promise.all(
+            rows.map(async ({fields}) => ({
+              ...fields,
+              bytes: await file(fields.storageKey),
+            })),
+          );
+        },
       });
-      return reply.body();
-    };
-    await provide({
-      file,
-      async add(files: Record<string, Buffer>) {
-        await button(page, 'Add palm image').click();
-        await chooseFiles(page, 'Library', files);
-      },
-      /** Waits for this many to arrive. */
-      async stored(count: number) {
-        await expect
-          .poll(() => account.rows('image'), {timeout: 90_000})
-          .toHaveLength(count);
-        const rows = await account.rows('image');
-        return Promise.all(
-          rows.map(async ({fields}) => ({
-            ...fields,
-            bytes: await file(fields.storageKey),
-          })),
-        );
-      },
-    });
-  },
+    },
+    {auto: true},
+  ],
 });
 
 test('every kind of photo arrives upright, in its colours and without metadata', async ({
@@ -126,6 +136,22 @@ test('a face photo is taken the same way', async ({page, account, record}) => {
   await expect.poll(key).not.toBeNull();
   expect(await quadrantsOf(await record.file(await key()))).toEqual(upright);
   expect(await account.rows('image')).toEqual([]);
+});
+
+test('typed notes survive the app dying behind the face camera', async ({
+  page,
+}) => {
+  await button(page, 'Edit').click();
+  await field(page, 'Context notes').fill('Asked about a move abroad.');
+  await button(page, /Add face photo/).click();
+  await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Camera').click(),
+  ]);
+  await page.reload();
+  await expect(field(page, 'Context notes')).toHaveValue(
+    'Asked about a move abroad.',
+  );
 });
 
 test('a photo is rotated and mirrored offline, and keeps its date', async ({

@@ -19,17 +19,15 @@ afterEach(() => expect(phone.held).toBe(0));
 test('asks for the original files, and dates them by EXIF, by name or by guess', async () => {
   willPick({
     'IMG_1.HEIC': photos.heic(),
-    'IMG-20230314-WA0007.jpg': await photos.orientedJpeg(6),
+    'IMG-20230314-WA0007.jpg': await photos.jpeg(),
     scan: await photos.jpeg(),
   });
   expect(await pick()).toMatchObject([
     {
-      ...photos.photoSize,
       takenAt: '2024-01-01T00:30:00+05:30',
       dateGuessed: false,
     },
     {
-      ...photos.photoSize,
       takenAt: expect.stringMatching(/^2023-03-14/),
       dateGuessed: false,
     },

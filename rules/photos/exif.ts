@@ -3,7 +3,6 @@ import {textAt, viewOf} from './container';
 // The common EXIF libraries need a DOM or Node's modules, which Hermes lacks.
 
 const tags = {
-  orientation: 0x0112,
   exifDirectory: 0x8769,
   original: 0x9003,
   digitized: 0x9004,
@@ -13,8 +12,6 @@ const tags = {
 const entryBytes = 12;
 
 export type Exif = {
-  /** 1 is upright; 2 to 8 are the mirrored and turned forms. */
-  orientation?: number;
   /** The camera's clock as written: `2024:01:31 10:15:00`. */
   clock?: string;
   /** `+05:30`, where the camera knew it. */
@@ -45,7 +42,6 @@ function parse(tiff: Uint8Array): Exif {
   readDirectory(long(4));
   value(tags.exifDirectory, at => readDirectory(long(at)));
   return {
-    orientation: value(tags.orientation, short),
     clock: text(tags.original, 19) ?? text(tags.digitized, 19),
     offset: text(tags.offsetOriginal, 6) ?? text(tags.offset, 6),
   };

@@ -9,18 +9,13 @@ export const SaveFormat = {JPEG: 'jpeg', PNG: 'png', WEBP: 'webp'} satisfies {
   [Name in keyof typeof Real.SaveFormat]: `${(typeof Real.SaveFormat)[Name]}`;
 };
 
-/** Loading applies the orientation, on both platforms. */
 export function load(uri: string): Pixels {
   const facts = inspectPhoto(contentOf(uri));
   if (isRefusal(facts)) {
     throw new Error('Loading bitmap failed');
   }
-  const {width, height, exif} = facts;
-  const size =
-    (exif.orientation ?? 1) > 4
-      ? {width: height, height: width}
-      : {width, height};
-  return phone.drawn.get(uri) ?? {...size, history: []};
+  const {width, height} = facts;
+  return phone.drawn.get(uri) ?? {width, height, history: []};
 }
 
 export function save(pixels: Pixels) {

@@ -2,7 +2,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import {handNames} from '../../../rules/labels';
 import type {Hand} from '../../../rules/records';
 import {Button, ButtonRow} from '../../components/Button';
-import {Segments} from '../../components/Choices';
+import {HandChoice} from '../../components/HandChoice';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {useTask} from '../../context/feedback';
@@ -11,12 +11,6 @@ import {useServices} from '../../context/services';
 import {column, sizes, usePalette} from '../../theme';
 import {PhotoStage, useIsSideways} from './PhotoStage';
 import type {SavedPhoto} from './useSavePhotos';
-
-const handOptions = [
-  {value: 'left', title: 'Left'},
-  {value: 'right', title: 'Right'},
-  {value: 'unknown', title: 'Unknown'},
-] as const;
 
 const otherHand = {left: 'right', right: 'left', unknown: 'unknown'} as const;
 
@@ -63,13 +57,7 @@ export function SavedPanel({saved, onOtherHand, onDetails, onDone}: Props) {
             </Text>
             <Button kind="clear" title="Done" onPress={onDone} />
           </View>
-          <Segments
-            label="Hand"
-            hideLabel
-            options={handOptions}
-            value={hand}
-            onChange={setHand}
-          />
+          <HandChoice hideLabel value={hand} onChange={setHand} />
           <ButtonRow>
             <Button
               kind="outline"

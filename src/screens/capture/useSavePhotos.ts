@@ -1,7 +1,6 @@
 import type {Hand} from '../../../rules/records';
 import {discardPrepared} from '../../context/camera';
 import {confirm} from '../../context/feedback';
-import {useRecord} from '../../context/records';
 import {useServices} from '../../context/services';
 import type {PreparedPhoto} from '../../types/photos';
 import {messageOf} from '../../utils/problem';
@@ -29,9 +28,9 @@ const askToRetry = (error: unknown) =>
 /** Saves photos to a client, or without one to a new draft, and resolves with those saved. */
 export function useSavePhotos(clientId: string | undefined) {
   const {records} = useServices();
-  const client = useRecord('client', clientId).data;
 
   return async (photos: PreparedPhoto[], hand?: Hand) => {
+    const client = clientId ? await records.get('client', clientId) : null;
     const keepOutOfPool =
       photos.length > 0 &&
       client?.contributeEnabled === true &&
