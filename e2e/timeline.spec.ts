@@ -132,12 +132,12 @@ for (const timezoneId of [
       await expect
         .poll(() => entryNames(page))
         .toEqual([
-          'Wedding, Marriage, Sometime in 2015, Age 24–25, In Nashik',
-          'New year, Career, 1 Jan 2015, Age 24',
+          'Wedding, Sometime in 2015, Age 24–25, In Nashik, Marriage',
+          'New year, 1 Jan 2015, Age 24, Career',
           'Left hand, 1 Jan 2024',
           'Right hand, 1 Jan 2024, 1 line',
-          'Promotion, Career, Sometime in Feb 2025, Age 34',
-          'Far plan, Career, 5 Jan 2199, Age 208',
+          'Promotion, Sometime in Feb 2025, Age 34, Career',
+          'Far plan, 5 Jan 2199, Age 208, Career',
         ]);
       const visit = page.getByRole('group', {name: 'Visit, 1 Jan 2024'});
       await expect(visit).toContainText(/Date guessed.*Age 33.*Deep life line/);
@@ -174,7 +174,7 @@ test('filters by hand and by event type', async ({page, account, openApp}) => {
   await button(page, 'Health').click();
   await expect
     .poll(() => entryNames(page))
-    .toEqual(['Right hand, 1 Jan 2020', 'Fever, Health, 1 Mar 2020']);
+    .toEqual(['Right hand, 1 Jan 2020', 'Fever, 1 Mar 2020, Health']);
 
   await button(page, 'Add event').click();
   await field(page, 'Year').fill('2019');

@@ -75,7 +75,6 @@ export const radio = (page: Page, name: string) =>
 /** Screens further down the stack stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({visible: true});
-export const goBack = (page: Page) =>
-  page.getByLabel(/back$/i).filter({visible: true}).click();
+export const goBack = (page: Page) => button(page, 'Back').click();
 export const openClient = (page: Page, name: string) =>
   page.getByRole('button', {name}).first().click();

@@ -16,6 +16,7 @@ import {RecoveredScreen} from '../screens/settings/RecoveredScreen';
 import {UploadsScreen} from '../screens/settings/UploadsScreen';
 import {usePalette} from '../theme';
 import type {Routes} from '../types/routes';
+import {backButton} from './backButton';
 import {canvasScreen} from './canvasScreen';
 import {HomeTabs} from './HomeTabs';
 import {linking} from './linking';
@@ -46,10 +47,11 @@ export function Navigation() {
       documentTitle={{enabled: false}}>
       <Stack.Navigator
         screenLayout={screenLayout}
-        screenOptions={{
+        screenOptions={({navigation}) => ({
           ...headerLook(palette),
           headerBackButtonDisplayMode: 'minimal',
-        }}>
+          ...backButton(navigation.goBack),
+        })}>
         {status !== 'signedOut' && (
           <>
             <Stack.Screen

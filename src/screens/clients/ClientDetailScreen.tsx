@@ -1,9 +1,10 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useLayoutEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {clientName} from '../../../rules/labels';
 import {IconButton} from '../../components/Button';
 import {Unavailable} from '../../components/States';
+import {Text} from '../../components/Text';
 import {useChildren, useRecord} from '../../context/records';
 import {useRemove} from '../../context/useRemove';
 import type {Client} from '../../types/records';
@@ -16,6 +17,21 @@ import {UnderlinedTabs} from './UnderlinedTabs';
 const Tab = createBottomTabNavigator<ClientTabs>();
 
 type Props = ScreenProps<'ClientDetail'>;
+
+/** Room that the back button and the two actions take. */
+const HEADER_BUTTONS = 160;
+
+const HeaderName = ({name}: {name: string}) => (
+  <Text
+    role="heading"
+    variant="dialog"
+    tone="onPrimary"
+    numberOfLines={1}
+    maxFontSizeMultiplier={1.3}
+    style={{maxWidth: useWindowDimensions().width - HEADER_BUTTONS}}>
+    {name}
+  </Text>
+);
 
 function HeaderActions({
   client,
@@ -61,7 +77,9 @@ export function ClientDetailScreen({route, navigation}: Props) {
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: client ? clientName(client) : 'Client',
+      headerTitle: () => (
+        <HeaderName name={client ? clientName(client) : 'Client'} />
+      ),
       headerRight: () =>
         client && <HeaderActions client={client} navigation={navigation} />,
     });

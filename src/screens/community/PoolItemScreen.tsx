@@ -31,7 +31,12 @@ export function PoolItemScreen({route}: ScreenProps<'PoolItem'>) {
   );
   return (
     <Page>
-      <View style={styles.photo}>
+      <View
+        accessible
+        role="img"
+        aria-label={handNames[item.hand]}
+        tabIndex={0}
+        style={styles.photo}>
         <PoolPhoto item={item} size="full" width={width} height={height} />
       </View>
       <Card title={handNames[item.hand]} gap={sizes.margin}>

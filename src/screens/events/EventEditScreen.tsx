@@ -158,13 +158,7 @@ function EventForm({
 
   return (
     <Page>
-      {event && (
-        <ConflictNotice
-          kind="event"
-          record={event}
-          onChanged={navigation.goBack}
-        />
-      )}
+      {event && <ConflictNotice kind="event" record={event} />}
       <Card>
         <Pills
           label="Type"

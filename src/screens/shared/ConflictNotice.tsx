@@ -14,8 +14,6 @@ import {bothVersions, describeVersion} from '../../utils/versionText';
 type Props = {
   kind: EditableKind;
   record: {id: string; conflicts: Conflict[]};
-  /** A choice has changed the record, so a form over it is out of date. */
-  onChanged?: () => void;
 };
 
 function OtherClient({id}: {id: string}) {
@@ -34,12 +32,7 @@ function OtherFace({storageKey}: {storageKey: string}) {
   );
 }
 
-function OtherVersion({
-  kind,
-  record,
-  conflict,
-  onChanged,
-}: Props & {conflict: Conflict}) {
+function OtherVersion({kind, record, conflict}: Props & {conflict: Conflict}) {
   const palette = usePalette();
   const {records, sync} = useServices();
   const {run, busy} = useTask('Couldn’t save your choice');
@@ -86,8 +79,8 @@ function OtherVersion({
         )}
       </ScrollView>
       <View style={styles.choices}>
-        {choice('Use this', () => takeIt().then(onChanged))}
-        {both && choice('Keep both', () => settle(both).then(onChanged))}
+        {choice('Use this', takeIt)}
+        {both && choice('Keep both', () => settle(both))}
         {choice('Dismiss', () => settle())}
       </View>
     </View>

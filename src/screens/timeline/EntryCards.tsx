@@ -121,7 +121,7 @@ export function EventCard({
   return (
     <View style={styles.fitted}>
       <Touchable
-        aria-label={[title, type !== title && type, when, age, conflict, note]
+        aria-label={[title, when, age, conflict, note, type !== title && type]
           .filter(Boolean)
           .join(', ')}
         onPress={() =>

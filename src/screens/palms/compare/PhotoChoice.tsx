@@ -16,11 +16,15 @@ import {photoName} from '../usePalm';
 
 const Caption = ({photo}: {photo: PalmImage}) => (
   <View style={styles.fill}>
-    <Text bold>{dayText(photo.takenAt)}</Text>
     <Text variant="caption" tone="secondary">
       {handNames[photo.hand]}
-      {photo.dateGuessed && ', date guessed'}
     </Text>
+    <Text bold>{dayText(photo.takenAt)}</Text>
+    {photo.dateGuessed && (
+      <Text variant="caption" tone="secondary">
+        Date guessed
+      </Text>
+    )}
   </View>
 );
 
