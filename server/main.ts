@@ -40,6 +40,9 @@ async function serve(config: Config) {
     });
   }
   console.log(`Palmistry Client Records is running at ${app.listeningOrigin}`);
+  if (!config.publicUrl && ['0.0.0.0', '::'].includes(config.host)) {
+    console.log('Set PUBLIC_URL, or clients cannot open their intake links.');
+  }
   if (!config.mail) {
     console.log('Mail is not set up, so sign-in codes appear here.');
   }

@@ -26,9 +26,9 @@ export async function openServices(
   await mkdir(config.dataDir, {recursive: true, mode: 0o700}).catch(cause => {
     throw new Error('The folder at DATA_DIR cannot be made.', {cause});
   });
+  const files = await openFileStore(config);
   const {db, scrub} = await openDatabase(config);
   const transact = shareCommits(db);
-  const files = openFileStore(config);
   const jobs = createJobs({db, now, log});
   const storage = createStorage(db, files, jobs);
   const followers: Follower[] = [storage.followPhotos, followVisits];

@@ -199,21 +199,45 @@ test('no damage to a photo causes a 5xx', async () => {
   );
 });
 
-test('an upload that breaks off stores nothing, and the next one works', async () => {
-  const {user, client, photo} = account;
-  const id = randomUUID();
-  const whole = new Response(form({record: {clientId: client.id}}, photo));
+/** Sends all of an upload but its last bytes, and leaves the request open. */
+async function beginUpload(id: string, file: Buffer, headers = {}) {
+  const whole = new Response(
+    form({record: {clientId: account.client.id}}, file),
+  );
   const bytes = Buffer.from(await whole.arrayBuffer());
-  const arrived = once(server.app.server, 'request');
   const sending = request(`${server.url}/images/${id}`, {
     method: 'PUT',
     headers: {
       'content-type': whole.headers.get('content-type'),
-      'content-length': bytes.length,
-      authorization: `Bearer ${user.accessToken}`,
+      authorization: `Bearer ${account.user.accessToken}`,
+      ...headers,
     },
   }).on('error', () => {});
   sending.write(bytes.subarray(0, -100));
+  return sending;
+}
+
+test(
+  'an oversized upload is refused before it ends, whether or not it gave its length',
+  {timeout: 60_000},
+  async () => {
+    for (const [file, headers] of [
+      [account.photo, {'content-length': 1e9}],
+      [Buffer.alloc(16e6), {}],
+    ]) {
+      const sending = await beginUpload(randomUUID(), file, headers);
+      const [reply] = await once(sending, 'response');
+      sending.destroy();
+      assert.equal(reply.statusCode, 413);
+    }
+  },
+);
+
+test('an upload that breaks off stores nothing, and the next one works', async () => {
+  const {user, client, photo} = account;
+  const id = randomUUID();
+  const arrived = once(server.app.server, 'request');
+  const sending = await beginUpload(id, photo);
   const [, reply] = await arrived;
   ok(await user.get('/me'));
   sending.destroy();

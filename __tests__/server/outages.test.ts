@@ -15,6 +15,7 @@ import {
   practiceFor,
   refused,
   serverFor,
+  startServer,
 } from './support';
 
 const onSqlite = {skip: onPostgres && 'is about SQLite and a folder'};
@@ -186,5 +187,21 @@ test(
     database.mend();
     await eventually(async () => (await server.get('/health')).status === 200);
     await user.addClient({name: 'B'}, client.id);
+  },
+);
+
+test(
+  'a wrong bucket, key or database stops the start, by name',
+  remote,
+  async () => {
+    const env = await newStorage();
+    const cases = [
+      [{S3_BUCKET: 'mistyped'}, /S3_BUCKET/],
+      [{S3_SECRET_ACCESS_KEY: 'mistyped'}, /S3 keys/],
+      [{DATABASE_URL: `${env.DATABASE_URL}x`}, /DATABASE_URL/],
+    ];
+    for (const [wrong, message] of cases) {
+      await assert.rejects(startServer({env: {...env, ...wrong}}), {message});
+    }
   },
 );

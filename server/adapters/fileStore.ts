@@ -16,5 +16,8 @@ export type FileStore = {
   removeFolder(folder: string): Promise<void>;
 };
 
-export const openFileStore = ({s3, dataDir}: Pick<Config, 's3' | 'dataDir'>) =>
+export const openFileStore = async ({
+  s3,
+  dataDir,
+}: Pick<Config, 's3' | 'dataDir'>) =>
   s3 ? s3Store(s3) : folderStore(path.join(dataDir, 'photos'));

@@ -13,8 +13,20 @@ const orUnavailable = <T>(work: Promise<T>) =>
     );
   });
 
-export function s3Store(options: NonNullable<Config['s3']>): FileStore {
+export async function s3Store(
+  options: NonNullable<Config['s3']>,
+): Promise<FileStore> {
   const s3 = new S3mini({...options, requestAbortTimeout: 30_000});
+
+  // Without this, a mistyped bucket would look like a store that has lost its photos.
+  const exists = await s3.bucketExists().catch((cause: unknown) => {
+    throw new Error('S3_ENDPOINT cannot be reached, or refuses the S3 keys.', {
+      cause,
+    });
+  });
+  if (!exists) {
+    throw new Error('S3_BUCKET does not exist, or the S3 keys may not use it.');
+  }
 
   async function remove(paths: string[]) {
     const removed = await s3.deleteObjects(paths);

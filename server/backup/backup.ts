@@ -25,6 +25,10 @@ export async function backUp(config: Config, folder: string) {
     throw new Error(`${folder} is not empty. Back up into a new folder.`);
   }
   const place = {dataDir: folder, databaseUrl: undefined, s3: undefined};
+  const [files, copies] = [
+    await openFileStore(config),
+    await openFileStore(place),
+  ];
   const store = await openDatabase(config);
   const backup = await openDatabase(place);
   try {
@@ -33,11 +37,10 @@ export async function backUp(config: Config, folder: string) {
       await backup.db.transaction().execute(to => copyRows(moment, to, erased));
     });
 
-    const [from, to] = [openFileStore(config), openFileStore(place)];
     let missing = 0;
     for await (const photos of pagesOf(backup.db, 'photos')) {
       // These were deleted after the moment that the rows were taken at.
-      for (const photo of await copyPhotos(from, to, photos)) {
+      for (const photo of await copyPhotos(files, copies, photos)) {
         await forgetPhoto(backup.db, photo);
         missing++;
       }

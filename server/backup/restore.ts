@@ -119,7 +119,7 @@ export async function restore(
     backup = (await openDatabase({dataDir, databaseUrl: undefined})).db;
     await backup.transaction().execute(endSharing);
 
-    const files = openFileStore({dataDir: folder, s3: undefined});
+    const files = await openFileStore({dataDir: folder, s3: undefined});
     await replaceRows(store, backup, await bringFiles(store, backup, files));
     await store.jobs.runDue();
     await store.scrub();

@@ -50,25 +50,21 @@ async function readFile(
   limit: FileLimit,
 ): Promise<Upload> {
   const chunks: Buffer[] = [];
-  let isBusy = false;
+  let size = 0;
   for await (const chunk of file as AsyncIterable<Buffer>) {
-    // The rest is read and dropped, since a sender hears no answer until it has finished.
-    isBusy ||= heldBytes + chunk.length > mostHeldBytes;
-    if (isBusy) {
-      release(request);
-      chunks.length = 0;
-    } else {
-      heldBytes += chunk.length;
-      heldBy.set(request, (heldBy.get(request) ?? 0) + chunk.length);
-      chunks.push(chunk);
+    chunks.push(chunk);
+    size += chunk.length;
+    heldBytes += chunk.length;
+    heldBy.set(request, size);
+    if (size > limit.maxBytes) {
+      throw limit.tooLarge();
     }
-  }
-  if (file.truncated) {
-    throw limit.tooLarge();
-  }
-  if (isBusy) {
-    const message = 'The server is busy with uploads. Try again in a moment.';
-    throw new Refusal(503, 'busy', message);
+    if (heldBytes > mostHeldBytes) {
+      // At once, so that the uploads beside it can finish.
+      release(request);
+      const message = 'The server is busy with uploads. Try again in a moment.';
+      throw new Refusal(503, 'busy', message);
+    }
   }
   return {bytes: Buffer.concat(chunks), fileName: filename};
 }
@@ -81,7 +77,7 @@ async function readParts(request: FastifyRequest, limit: FileLimit) {
       limits: {
         files: 1,
         fields: 4,
-        fileSize: limit.maxBytes,
+        fileSize: limit.maxBytes + 1,
         fieldSize: limits.jsonBodyBytes,
       },
       // Going by name takes a file that came with no file name or content type.
@@ -95,6 +91,8 @@ async function readParts(request: FastifyRequest, limit: FileLimit) {
       }
     }
   } catch (error) {
+    // The rest is dropped as it comes, since some senders hear no answer until they have finished.
+    request.raw.unpipe().resume();
     throw error instanceof Refusal
       ? error
       : malformed('The upload is incomplete or is not one file with its form.');
