@@ -20,7 +20,7 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** One of a few options, as joined buttons of equal width. */
+/** One of a few options, as joined buttons. */
 export function Segments<Value>({
   label,
   hideLabel,
@@ -160,7 +160,12 @@ const styles = StyleSheet.create({
     borderRadius: sizes.rowRadius,
     overflow: 'hidden',
   },
-  segment: {flex: 1, justifyContent: 'center', paddingHorizontal: 4},
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+  },
   pills: {flexDirection: 'row', columnGap: 6},
   wrap: {flexWrap: 'wrap'},
   pillTarget: {justifyContent: 'center', maxWidth: '100%'},

@@ -80,7 +80,7 @@ export function VisitCard({
         styles.card,
         {backgroundColor: palette.card, borderColor: palette.border},
       ]}>
-      <Text bold numberOfLines={1}>
+      <Text bold numberOfLines={1} adjustsFontSizeToFit>
         {dateText(date)}
       </Text>
       <Caption text={isGuessed(visit) && 'Date guessed'} />
