@@ -308,3 +308,21 @@ test('a face and a palm cannot share a key', async t => {
     'key_in_use',
   );
 });
+
+test("a cheap camera's harmless flaw stops neither the upload nor its pool copy", async t => {
+  const {server, user, client, upload} = await uploaderFor(t);
+  const clean = await jpeg();
+  const scan = clean.indexOf(Buffer.from([0xff, 0xda]));
+  const flawed = Buffer.concat([
+    clean.subarray(0, scan),
+    Buffer.from([1, 2, 3]),
+    clean.subarray(scan),
+  ]);
+  await assert.rejects(sharp(flawed).toBuffer(), /extraneous bytes/);
+
+  ok(await upload(flawed));
+  ok(await user.put(`/clients/${client.id}/contribute`, {enabled: true}));
+  await server.services.jobs.runDue();
+  const [item] = ok(await user.get('/pool')).items;
+  await assertClean(ok(await user.get(item.poolImageUrl)));
+});

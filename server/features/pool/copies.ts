@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
 import {limits} from '../../../rules/limits';
-import {toJpeg} from '../../photos/prepare';
+import {toJpeg, tolerant} from '../../photos/prepare';
 import type {Services} from '../../services';
 import {fileOf} from '../files/storage';
 import {list, storedItem} from './items';
@@ -19,7 +19,7 @@ export async function makeCopy(services: Services, itemId: string) {
     await db.deleteFrom('poolItems').where('id', '=', itemId).execute();
     return;
   }
-  const full = await toJpeg(sharp(source), limits.poolEdge, 85);
+  const full = await toJpeg(sharp(source, tolerant), limits.poolEdge, 85);
   const thumb = await toJpeg(sharp(full.data), limits.thumbnailEdge, 80);
   // In the owner's folder, so that erasing the account takes it along.
   const path = `${accountId}/${randomUUID()}`;
