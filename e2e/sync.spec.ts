@@ -73,7 +73,9 @@ test('check 10: an image and an event saved offline survive a cold start, then s
 
   const other = await otherDevice();
   await openClient(other, 'Asha');
-  await expect(button(other, /^Wedding,/)).toHaveAccessibleName(/ in 2015$/);
+  await expect(button(other, /^Wedding,/)).toHaveAccessibleName(
+    /Sometime in 2015/,
+  );
 });
 
 test('when two browsers change the same note, both texts survive', async ({

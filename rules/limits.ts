@@ -43,3 +43,19 @@ export const limits = {
 /** A count as messages and docs write it: 100,000. */
 export const withCommas = (count: number) =>
   String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+const capacities = {
+  client: [limits.clientsPerAccount, 'An account', 'clients'],
+  image: [limits.photosPerClient, 'A client', 'photos'],
+  event: [limits.eventsPerClient, 'A client', 'life events'],
+  line: [limits.linesPerPhoto, 'A photo', 'lines'],
+} as const;
+export type CountedKind = keyof typeof capacities;
+
+/** Why one more record does not fit beside `count` others, or null when it does. */
+export function roomProblem(kind: CountedKind, count: number) {
+  const [max, holder, things] = capacities[kind];
+  return count >= max
+    ? `${holder} can have at most ${withCommas(max)} ${things}.`
+    : null;
+}

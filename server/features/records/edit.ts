@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Row} from '../../../rules/contract';
-import {limits, withCommas} from '../../../rules/limits';
+import {roomProblem, type CountedKind} from '../../../rules/limits';
 import {merge, type Operation} from '../../../rules/merge';
 import {phoneDigits} from '../../../rules/phone';
 import {
@@ -20,17 +20,9 @@ import {parentOf, type LiveRow} from './rows';
 export type EditBody = Partial<Omit<Operation, 'fields'>> &
   Record<string, unknown>;
 
-const mostOf = {
-  client: [limits.clientsPerAccount, 'An account', 'clients'],
-  image: [limits.photosPerClient, 'A client', 'photos'],
-  event: [limits.eventsPerClient, 'A client', 'life events'],
-  line: [limits.linesPerPhoto, 'A photo', 'lines'],
-} as const;
-
-function checkRoom(kind: keyof typeof mostOf, count: number) {
-  const [max, owner, things] = mostOf[kind];
-  if (count >= max) {
-    const message = `${owner} can have at most ${withCommas(max)} ${things}.`;
+function checkRoom(kind: CountedKind, count: number) {
+  const message = roomProblem(kind, count);
+  if (message) {
     throw new Refusal(409, 'limit_reached', message);
   }
 }

@@ -1,5 +1,5 @@
 import {localMoment} from '../../../rules/dates';
-import {limits, withCommas} from '../../../rules/limits';
+import {roomProblem} from '../../../rules/limits';
 import {
   defaultFields,
   wholeSchemas,
@@ -31,27 +31,17 @@ export type LooseEdit = {
   dismiss?: string[];
 };
 
-const capacities = {
-  client: [limits.clientsPerAccount, 'An account', 'clients'],
-  image: [limits.photosPerClient, 'A client', 'photos'],
-  event: [limits.eventsPerClient, 'A client', 'events'],
-  line: [limits.linesPerPhoto, 'A photo', 'lines'],
-} as const;
-
 async function checkRoom(sql: Sql, kind: EditableKind, record: Values) {
   if (kind === 'profile') {
     return;
   }
-  const [most, holder, things] = capacities[kind];
   const parentId = parentIdOf(kind, record);
   const count = await (parentId
     ? countChildren(sql, kind, parentId)
     : countClients(sql));
-  if (count >= most) {
-    throw new Problem(
-      'limit',
-      `${holder} can have at most ${withCommas(most)} ${things}.`,
-    );
+  const message = roomProblem(kind, count);
+  if (message) {
+    throw new Problem('limit_reached', message);
   }
 }
 
