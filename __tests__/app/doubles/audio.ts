@@ -6,7 +6,14 @@ import type {
 
 type Listener = (buffer: AudioStreamBuffer) => void;
 
-export const mic = {allowed: true, open: new Set<Listener>()};
+export const mic = {
+  allowed: true,
+  /** Held by a call or another app. */
+  busy: false,
+  open: new Set<Listener>(),
+  /** Streams that have not been released. */
+  held: 0,
+};
 
 /** Sends samples to whoever is recording, at the rate that the hardware chose. */
 export const hear = (samples: Float32Array, sampleRate: number) =>
@@ -34,17 +41,25 @@ export const requestRecordingPermissionsAsync: typeof RealAudio.requestRecording
 
 class Stream implements Pick<AudioStream, 'start' | 'stop' | 'release'> {
   listener: Listener = () => {};
+  constructor(_options: ConstructorParameters<typeof AudioStream>[0]) {
+    mic.held++;
+  }
   addListener(_event: 'audioStreamBuffer', listener: Listener) {
     this.listener = listener;
     return {remove() {}};
   }
   async start() {
+    if (mic.busy) {
+      throw new Error('Failed to start the audio stream.');
+    }
     mic.open.add(this.listener);
   }
   stop() {
     mic.open.delete(this.listener);
   }
-  release() {}
+  release() {
+    mic.held--;
+  }
 }
 
 export const AudioModule = {AudioStream: Stream};

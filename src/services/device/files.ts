@@ -8,7 +8,11 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import {dataUri} from './dataUri';
 import type {PhotoFolder} from './platformTypes';
-import {makePrivateFolder, privatePath} from './privateFolder';
+import {
+  makePrivateFolder,
+  privatePath,
+  recordingsFolder,
+} from './privateFolder';
 
 const folder = privatePath('photos');
 const pathOf = (name: string) => `${folder}/${name}`;
@@ -50,6 +54,8 @@ export const photos: PhotoFolder = {
     await removePath(folder);
     // Photos that were prepared and never saved, such as a face on a cancelled form.
     await removePath(`${CachesDirectoryPath}/ImageManipulator`);
+    // A recording stays behind if the app is killed before its transcript arrives.
+    await removePath(recordingsFolder);
   },
   removeTemporary: uri => removePath(pathFromUri(uri)),
   // React Native's FormData streams a file that is described this way.

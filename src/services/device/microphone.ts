@@ -1,8 +1,4 @@
-import {
-  CachesDirectoryPath,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import {mkdir, unlink, writeFile} from '@dr.pogodin/react-native-fs';
 import {fromByteArray} from 'base64-js';
 import {
   AudioModule,
@@ -11,6 +7,7 @@ import {
 } from 'expo-audio';
 import {encodeWav} from '../../../rules/wav';
 import type {Microphone} from './microphone.types';
+import {recordingsFolder} from './privateFolder';
 
 const WANTED_SAMPLE_RATE = 16_000;
 
@@ -52,10 +49,11 @@ export const microphone: Microphone = {
       cancel,
       async finish() {
         cancel();
-        const path = `${CachesDirectoryPath}/dictation-${Date.now()}.wav`;
+        const path = `${recordingsFolder}/${Date.now()}.wav`;
         const wav = encodeWav(pieces, sampleRate);
+        await mkdir(recordingsFolder);
         await writeFile(path, fromByteArray(wav), 'base64');
-        return {uri: `file://${path}`, discard: () => unlink(path)};
+        return {uri: `file://${encodeURI(path)}`, discard: () => unlink(path)};
       },
     };
   },

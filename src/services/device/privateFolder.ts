@@ -1,4 +1,5 @@
 import {
+  CachesDirectoryPath,
   DocumentDirectoryPath,
   LibraryDirectoryPath,
   mkdir,
@@ -11,3 +12,6 @@ export const privatePath = (name: string) =>
 /** Makes a folder that iOS leaves out of backups. On Android the manifest sees to that. */
 export const makePrivateFolder = (path: string) =>
   mkdir(path, {NSURLIsExcludedFromBackupKey: true});
+
+/** Dictations on their way to the server. */
+export const recordingsFolder = `${CachesDirectoryPath}/dictation`;
