@@ -3,12 +3,52 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, ButtonRow} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
+import {Icon} from '../../components/Icon';
 import {IconRow} from '../../components/Rows';
 import {Text} from '../../components/Text';
-import {useFeedback} from '../../context/feedback';
+import {Touchable} from '../../components/Touchable';
+import {useFeedback, type Answer} from '../../context/feedback';
 import {sizes, usePalette} from '../../theme';
 
 const TOAST_MILLISECONDS = 3500;
+
+/** Two answers with icons, such as camera and library, are tiles. More are a menu. */
+function Answers({
+  answers,
+  onChoose,
+}: {
+  answers: Answer<unknown>[];
+  onChoose: (index: number) => void;
+}) {
+  const palette = usePalette();
+  if (answers.length === 2 && answers.every(({icon}) => icon)) {
+    return (
+      <ButtonRow>
+        {answers.map(({title, icon}, index) => (
+          <Touchable
+            key={title}
+            onPress={() => onChoose(index)}
+            style={[styles.tile, {backgroundColor: palette.primaryTint}]}>
+            {icon && <Icon name={icon} size={36} tone="primaryText" />}
+            <Text center variant="title">
+              {title}
+            </Text>
+          </Touchable>
+        ))}
+      </ButtonRow>
+    );
+  }
+  return answers.map(({title, icon, destructive}, index) => (
+    <IconRow
+      key={title}
+      icon={icon}
+      title={title}
+      tone={destructive ? 'errorText' : undefined}
+      right={null}
+      onPress={() => onChoose(index)}
+    />
+  ));
+}
 
 function QuestionDialog() {
   const question = useFeedback(state => state.questions[0]);
@@ -38,17 +78,7 @@ function QuestionDialog() {
         </ButtonRow>
       }>
       {message ? <Text>{message}</Text> : null}
-      {!only &&
-        answers.map((answer, index) => (
-          <IconRow
-            key={answer.title}
-            icon={answer.icon}
-            title={answer.title}
-            tone={answer.destructive ? 'errorText' : undefined}
-            right={null}
-            onPress={() => settle(index)}
-          />
-        ))}
+      {!only && <Answers answers={answers} onChoose={settle} />}
     </Dialog>
   );
 }
@@ -88,6 +118,12 @@ export const FeedbackLayer = () => (
 );
 
 const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    gap: 6,
+    padding: sizes.padding,
+    borderRadius: sizes.cardRadius,
+  },
   toast: {
     position: 'absolute',
     alignSelf: 'center',

@@ -54,7 +54,7 @@ export const PalmThumbnail = memo(function Thumbnail({
       </Touchable>
       {needsBadge(image) && (
         <View style={styles.badge}>
-          <SyncBadge kind="image" record={image} />
+          <SyncBadge kind="image" record={image} narrow={width < 90} />
         </View>
       )}
     </View>

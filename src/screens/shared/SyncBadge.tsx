@@ -18,6 +18,8 @@ const looks = {
 
 type Props = {
   kind: Kind;
+  /** For a tile too narrow for the longest word with its icon. */
+  narrow?: boolean;
   record: {id: string; syncState: SyncState; conflicts?: unknown[]};
 };
 
@@ -26,7 +28,11 @@ export const needsBadge = ({syncState, conflicts}: Props['record']) =>
   syncState !== 'synced' || Boolean(conflicts?.length);
 
 /** Where a record stands with the server. A failed one is a button that retries. */
-export function SyncBadge({kind, record: {id, syncState, conflicts}}: Props) {
+export function SyncBadge({
+  kind,
+  narrow,
+  record: {id, syncState, conflicts},
+}: Props) {
   const palette = usePalette();
   const {sync} = useServices();
   const {run} = useTask('Couldn’t retry');
@@ -49,7 +55,9 @@ export function SyncBadge({kind, record: {id, syncState, conflicts}}: Props) {
     <View
       {...(state === 'synced' && {role: 'img', 'aria-label': state})}
       style={[styles.badge, {backgroundColor: palette.card}]}>
-      <Icon name={icon} size={14} tone={tone} />
+      {!(narrow && state === 'uploading') && (
+        <Icon name={icon} size={14} tone={tone} />
+      )}
       {state !== 'synced' && (
         <Text variant="caption" tone={tone}>
           {state}

@@ -49,8 +49,7 @@ export const isGuessed = ({photos}: Visit<PalmImage>) =>
 export function tileSize(count: number, laneWidth: number) {
   const room = laneWidth - FRAME;
   const half = (room - TILE_GAP) / 2;
-  // A lone photo takes the lane on a phone, where half of it shows little.
-  return count === 1 && half < 120
+  return count === 1
     ? {width: room, height: room * 1.1}
     : {width: half, height: half * 1.35};
 }
