@@ -1,6 +1,10 @@
-import {precisionOf} from '../../../rules/dates';
-import {eventTitle} from '../../../rules/labels';
-import {gapName, type Entry, type Visit} from '../../../rules/timeline';
+import {eventTypeNames} from '../../../rules/labels';
+import {
+  gapName,
+  type Entry,
+  type Happening,
+  type Visit,
+} from '../../../rules/timeline';
 import type {LifeEvent, PalmImage} from '../../types/records';
 import {opening} from '../../utils/opening';
 
@@ -54,46 +58,70 @@ export function tileSize(count: number, laneWidth: number) {
     : {width: half, height: half * 1.35};
 }
 
-function measure(
-  entry: TimelineEntry,
-  {laneWidth, fontScale, hasBirthDate}: Metrics,
-) {
-  const [body, caption] = [21 * fontScale, 18 * fontScale];
-  // Wide enough a guess that most text fits; the rest ends in an ellipsis.
-  const linesFor = (text: string, letterWidth: number) =>
-    Math.min(
-      2,
-      Math.ceil((text.length * letterWidth * fontScale) / (laneWidth - FRAME)),
-    );
-  if (entry.kind === 'visit') {
-    const count = entry.photos.length;
-    const noteLines = linesFor(visitNote(entry), 6.2);
-    const captions =
-      Number(hasBirthDate) + Number(isGuessed(entry)) + noteLines;
-    const tileRows = Math.ceil(Math.min(count, PHOTOS_SHOWN) / 2);
-    const tiles =
-      tileRows * (tileSize(count, laneWidth).height + TILE_GAP) + TILE_GAP;
-    const more = count > PHOTOS_SHOWN ? 44 * fontScale : 0;
-    return {
-      titleLines: 1,
-      noteLines,
-      height: FRAME + body + captions * caption + tiles + more,
-    };
-  }
-  const {event} = entry;
-  const titleLines = linesFor(eventTitle(event), 7.8);
-  const noteLines = linesFor(opening(event.note), 6.2);
-  const dateLines =
-    precisionOf(entry.date) === 'day'
-      ? 1
-      : linesFor('Sometime in Sep 2000', 6.2);
-  const hasAge = hasBirthDate || event.ageAtEvent !== null;
+const TITLE_LETTER = 7.8;
+const CAPTION_LETTER = 6.2;
+const LONGEST_VAGUE_DATE = 'Sometime in Sep 2000'.length;
+
+/** A guess from the length alone, wide enough that most text fits; the rest ends in an ellipsis. */
+const linesFor = (
+  letters: number,
+  letterWidth: number,
+  {laneWidth, fontScale}: Metrics,
+) =>
+  Math.min(
+    2,
+    Math.ceil((letters * letterWidth * fontScale) / (laneWidth - FRAME)),
+  );
+
+const cardHeight = (
+  titleLines: number,
+  captionLines: number,
+  {fontScale}: Metrics,
+) => FRAME + (21 * titleLines + 18 * captionLines) * fontScale;
+
+function measureVisit(
+  entry: Visit<PalmImage>,
+  top: number,
+  metrics: Metrics,
+): Placed {
+  const count = entry.photos.length;
+  const noteLines = linesFor(visitNote(entry).length, CAPTION_LETTER, metrics);
   const captions =
-    dateLines + Number(hasAge) + noteLines + Number(event.conflicts.length > 0);
+    Number(metrics.hasBirthDate) + Number(isGuessed(entry)) + noteLines;
+  const tileRows = Math.ceil(Math.min(count, PHOTOS_SHOWN) / 2);
+  const tiles =
+    tileRows * (tileSize(count, metrics.laneWidth).height + TILE_GAP) +
+    TILE_GAP;
+  const more = count > PHOTOS_SHOWN ? 44 * metrics.fontScale : 0;
+  const height = cardHeight(1, captions, metrics) + tiles + more;
+  return {entry, top, height, titleLines: 1, noteLines};
+}
+
+function measureEvent(
+  entry: Happening<LifeEvent>,
+  top: number,
+  metrics: Metrics,
+): Placed {
+  const {title, type, note, datePrecision, ageAtEvent, conflicts} = entry.event;
+  const titleLines = linesFor(
+    (title || eventTypeNames[type]).length,
+    TITLE_LETTER,
+    metrics,
+  );
+  const noteLines = linesFor(note.length, CAPTION_LETTER, metrics);
+  const dateLines =
+    datePrecision === 'day'
+      ? 1
+      : linesFor(LONGEST_VAGUE_DATE, CAPTION_LETTER, metrics);
+  const hasAge = metrics.hasBirthDate || ageAtEvent !== null;
+  const captions =
+    dateLines + Number(hasAge) + noteLines + Number(conflicts.length > 0);
   return {
+    entry,
+    top,
+    height: cardHeight(titleLines, captions, metrics),
     titleLines,
     noteLines,
-    height: FRAME + titleLines * body + captions * caption,
   };
 }
 
@@ -105,55 +133,51 @@ export function layOut(
 ): TimelineRow[] {
   const rows: TimelineRow[] = [];
   const ruleHeight = 12 + 24 * metrics.fontScale;
-  let lanes = {visit: 0, event: 0};
+  const laneEnds = {visit: 0, event: 0};
 
   function add<Added extends Block>(key: string, block: Added, height: number) {
     const last = rows.at(-1);
-    const row = {
-      ...block,
+    const row = Object.assign(block, {
       key,
       height,
       offset: last ? last.offset + last.height : 0,
-    };
+    });
     rows.push(row);
     return row;
   }
 
   function place(entry: TimelineEntry) {
     const last = rows.at(-1);
-    const open =
-      last?.kind === 'band' && last.placed.length < ENTRIES_PER_BAND
-        ? last
-        : null;
-    const beside = Math.max(
-      lanes[entry.kind],
-      (open?.placed.at(-1)?.top ?? 0) + STAGGER,
+    let band = last?.kind === 'band' ? last : null;
+    let top = Math.max(
+      laneEnds[entry.kind],
+      (band?.placed.at(-1)?.top ?? 0) + STAGGER,
     );
-    const joins = open !== null && beside < open.height;
-    const band = joins
-      ? open
-      : add(entry.key, {kind: 'band', placed: [] as Placed[]}, 0);
-    const placed = {entry, top: joins ? beside : 0, ...measure(entry, metrics)};
-    lanes = {
-      ...(joins ? lanes : {visit: 0, event: 0}),
-      [entry.kind]: placed.top + placed.height + CARD_GAP,
-    };
+    if (!band || top >= band.height || band.placed.length >= ENTRIES_PER_BAND) {
+      band = add(entry.key, {kind: 'band', placed: []}, 0);
+      top = laneEnds.visit = laneEnds.event = 0;
+    }
+    const placed =
+      entry.kind === 'visit'
+        ? measureVisit(entry, top, metrics)
+        : measureEvent(entry, top, metrics);
+    laneEnds[entry.kind] = top + placed.height + CARD_GAP;
     band.placed.push(placed);
-    band.height = Math.max(lanes.visit, lanes.event);
+    band.height = Math.max(laneEnds.visit, laneEnds.event);
   }
 
   entries.forEach((entry, index) => {
     const before = entries[index - 1]?.date;
-    const year = entry.date.slice(0, 4);
     const firstAhead = entry.date > today && !(before && before > today);
-    const gap = before && !firstAhead && gapName(before, entry.date);
     if (firstAhead) {
       add('today', {kind: 'today'}, ruleHeight);
     }
-    if (gap) {
-      add(`gap ${entry.key}`, {kind: 'gap', name: gap}, ruleHeight);
-    }
+    const year = entry.date.slice(0, 4);
     if (!before?.startsWith(year)) {
+      const gap = before && !firstAhead && gapName(before, entry.date);
+      if (gap) {
+        add(`gap ${year}`, {kind: 'gap', name: gap}, ruleHeight);
+      }
       add(`year ${year}`, {kind: 'year', year}, ruleHeight + 4);
     }
     place(entry);
