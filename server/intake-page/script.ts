@@ -38,7 +38,7 @@ function add(file, input) {
   const uploadId = crypto.getRandomValues(new Uint32Array(4)).join('-');
   const photo = {file, row, uploadId, hand: input.name};
   const preview = row.querySelector('img');
-  preview.onerror = () => { preview.parentNode.textContent = 'No preview'; };
+  preview.onerror = () => { preview.parentNode.textContent = 'No\\npreview'; };
   preview.src = URL.createObjectURL(file);
   row.querySelector('.name').textContent = file.name;
   row.querySelector('progress').setAttribute('aria-label', 'Sending ' + file.name);

@@ -36,7 +36,8 @@ li > div { flex: 1; min-width: 0; margin-left: 12px; font-size: .875rem; }
 .preview {
   flex: none; width: 64px; height: 80px; border-radius: 8px; overflow: hidden;
   background: var(--border); color: var(--text);
-  font-size: .75rem; line-height: 80px; text-align: center;
+  display: flex; align-items: center; justify-content: center;
+  font-size: 12px; text-align: center; white-space: pre-line;
 }
 img { display: block; width: 100%; height: 100%; object-fit: cover; }
 .name { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
@@ -60,6 +61,7 @@ button {
 }
 li button { flex: none; font-size: 1.5rem; }
 #send { width: 100%; min-height: 48px; background: #1976d2; color: #fff; font-weight: 500; }
+#send:enabled { position: sticky; bottom: 10px; }
 #summary { margin: 10px 15px; text-align: center; }
 button:active, .add:active { opacity: .6; }
 button:disabled { opacity: .4; cursor: default; }
