@@ -198,6 +198,19 @@ test('a form that is saved after its record was deleted ends up recovered', asyn
   assert.equal(records.event[eventId].note, 'Typed meanwhile');
 });
 
+test('a line saved after its unsent photo was recovered joins that photo', async () => {
+  const {a, b, clientId} = await twoPhones();
+  b.setOnline(false);
+  const imageId = await b.addImage(clientId);
+  await a.remove('client', clientId);
+  await converge(b);
+  await b.addLine(imageId);
+  await converge(b);
+  const [work] = await b.records.recovered.list();
+  const draftId = await b.records.recovered.saveAsDraft(work);
+  assert.equal((await b.records.clientLines(draftId)).length, 1);
+});
+
 test('a photo moved out offline is safe from its old client’s deletion', async () => {
   const {a, clientId, imageId} = await twoPhones();
   a.intercept = request =>

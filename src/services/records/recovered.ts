@@ -21,14 +21,19 @@ async function listRecovered(sql: Sql): Promise<RecoveredWork[]> {
   for (const row of rows) {
     const operation = JSON.parse(row.operation) as Operation;
     const {kind, recordId, subject} = operation;
-    const group: RecoveredWork = groups.get(row.client_id) ?? {
-      clientId: row.client_id,
-      clientName: null,
-      positions: [],
-      faceKey: null,
-      records: {client: {}, image: {}, line: {}, event: {}, profile: {}},
-    };
-    groups.set(row.client_id, group);
+    // A line saved after its photo had gone no longer knows its client.
+    const withItsPhoto = [...groups.values()].find(
+      ({records}) => String(subject.record.palmImageId) in records.image,
+    );
+    const group: RecoveredWork = withItsPhoto ??
+      groups.get(row.client_id) ?? {
+        clientId: row.client_id,
+        clientName: null,
+        positions: [],
+        faceKey: null,
+        records: {client: {}, image: {}, line: {}, event: {}, profile: {}},
+      };
+    groups.set(group.clientId, group);
     group.clientName = subject.clientName ?? group.clientName;
     group.positions.push(row.position);
     if (operation.type === 'face') {

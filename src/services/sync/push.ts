@@ -34,17 +34,21 @@ const concernsOnlyThisOne = (error: unknown) =>
   error.status >= 400 &&
   error.status !== 429;
 
+// A parent's creation always goes first, so one that the server lacks went with a deleted record.
+const isGone = ({status, code}: RequestProblem) =>
+  status === 410 || code === 'parent_missing';
+
 async function recordRefusal(
   sql: Sql,
   operation: Operation,
-  {status, message}: RequestProblem,
+  refusal: RequestProblem,
 ) {
   const stillQueued = await findOperations(sql, 'id = ?', [operation.id]);
   if (stillQueued.length === 0) {
     return;
   }
-  if (status !== 410) {
-    await setFailure(sql, [operation], message);
+  if (!isGone(refusal)) {
+    await setFailure(sql, [operation], refusal.message);
   } else if (creates(operation)) {
     const orphaned = await dependentsOf(sql, operation);
     await recover(sql, orphaned);
@@ -78,7 +82,7 @@ export function createPush(context: SyncContext, hooks: PushHooks) {
       if (!isRefusal(error)) {
         throw error;
       }
-      if (error.status === 410) {
+      if (isGone(error)) {
         // With the tombstone in first, the record never shows again without this edit.
         await hooks.pull();
       }
