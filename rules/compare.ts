@@ -52,7 +52,20 @@ export function firstPair<Photo extends DatedPhoto>(
   imageId?: string,
 ): Pair<Photo> | null {
   const inOrder = [...photos].sort(comparePhotos);
-  const photo = inOrder.find(({id}) => id === imageId) ?? inOrder.at(-1);
+  const latestWith = (pairing: Pairing) =>
+    // The latest photo of a hand has a partner whenever any photo of that hand has.
+    [...inOrder]
+      .reverse()
+      .find(
+        (each, index, all) =>
+          all.findIndex(({hand}) => hand === each.hand) === index &&
+          pairWith(each, photos, pairing),
+      );
+  const photo =
+    inOrder.find(({id}) => id === imageId) ??
+    latestWith('time') ??
+    latestWith('hands') ??
+    inOrder.at(-1);
   const other = inOrder.filter(each => each !== photo).at(-1);
   if (!photo || !other) {
     return null;

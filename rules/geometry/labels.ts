@@ -197,7 +197,10 @@ export function layOutLabels<M extends Moment>(
   lines.forEach(line => addMoments(line, true));
   roomy.forEach(addKeyAges);
   lines.filter(() => named).forEach(addName);
-  roomy.forEach(addOtherAges);
-  roomy.forEach(line => addMoments(line, false));
+  const addEvents = (line: Line) => addMoments(line, false);
+  // A line by itself has a side for its events, which no age should take first.
+  const passes =
+    lines.length === 1 ? [addEvents, addOtherAges] : [addOtherAges, addEvents];
+  passes.forEach(pass => roomy.forEach(pass));
   return labels;
 }

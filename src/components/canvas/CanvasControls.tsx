@@ -99,8 +99,10 @@ export const Caption = ({
   <View style={[styles.caption, styles[edge]]}>
     <Text
       tone="onPhoto"
-      variant={edge === 'top' ? 'body' : 'caption'}
+      variant="caption"
+      style={edge === 'top' && styles.figure}
       bold={edge === 'top'}
+      maxFontSizeMultiplier={1.25}
       aria-live="polite">
       {children}
     </Text>
@@ -129,12 +131,13 @@ const styles = StyleSheet.create({
   on: {backgroundColor: photoColors.light},
   caption: {
     position: 'absolute',
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: sizes.rowRadius,
     backgroundColor: photoColors.casing,
     pointerEvents: 'none',
   },
-  top: {top: 7, left: 6, marginRight: 3 * sizes.touch + 6},
+  top: {top: 9, left: 6, marginRight: 3 * sizes.touch + 6},
+  figure: {fontSize: 13},
   bottom: {bottom: 6, alignSelf: 'center', marginHorizontal: 6},
 });

@@ -77,6 +77,6 @@ export function LengthsCard({sides, headings}: Props) {
 const styles = StyleSheet.create({
   table: {gap: 8},
   row: {flexDirection: 'row', alignItems: 'center', gap: 6},
-  name: {flex: 1},
-  figure: {minWidth: 54, textAlign: 'right'},
+  name: {flex: 1, minWidth: 0},
+  figure: {minWidth: 48, textAlign: 'right'},
 });

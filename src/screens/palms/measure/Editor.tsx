@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {traceOf} from '../../../../rules/geometry';
 import {counted} from '../../../../rules/labels';
 import {limits} from '../../../../rules/limits';
@@ -48,6 +48,7 @@ export function Editor({palm, profile, start, keeper}: Props) {
     keeper,
   );
   const {draft, edit} = editing;
+  const {fontScale} = useWindowDimensions();
   const [step, setStep] = useState<Step>(
     draft.reference.length < 2 && draft.points.length === 0 ? 'width' : 'line',
   );
@@ -173,7 +174,7 @@ export function Editor({palm, profile, start, keeper}: Props) {
               />
             )}
             <View style={styles.row}>
-              <View style={styles.fill}>
+              <View style={[styles.toggle, {minWidth: 90 * fontScale + 56}]}>
                 <ToggleRow
                   title="Age timeline"
                   value={draft.timelineEnabled}
@@ -185,7 +186,6 @@ export function Editor({palm, profile, start, keeper}: Props) {
               </View>
               <Button
                 kind="clear"
-                icon="swap-horiz"
                 title="Reverse"
                 disabled={draft.points.length < 2}
                 onPress={reverse}
@@ -232,6 +232,7 @@ const styles = StyleSheet.create({
     gap: sizes.margin,
     minHeight: 90,
   },
-  row: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  toggle: {flexGrow: 1},
   fill: {flex: 1},
 });
