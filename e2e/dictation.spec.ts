@@ -51,6 +51,9 @@ test('a failure keeps the note and the recording, for another try', async ({
   await button(page, 'Stop dictation').click();
   await expect(shown(page, "Couldn't transcribe, try again")).toBeVisible();
   await expect(notes).toHaveValue('Kept.');
+  await expect(page.getByRole('tooltip')).toHaveText(
+    'Dictation needs a connection.',
+  );
   await page.context().setOffline(false);
   await button(page, 'Try again').click();
   await expect(notes).toHaveValue(new RegExp(`^Kept\\. .*${heard}`, 'i'));

@@ -265,3 +265,22 @@ test('canvases give back their WebGL contexts', async ({
   await goBack(page);
   await expect.poll(alive).toBe(0);
 });
+
+test('a tracing on a photo that another device deletes is saved under Recovered', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const imageId = await addPalm(account, {}, {points: upright});
+  await openApp();
+  await openCanvas(page, `palm/${imageId}`);
+  await button(page, 'Edit life line').click();
+  await toggle(page, 'Age timeline').click();
+  await account.call('DELETE', `/images/${imageId}`);
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expect(shown(page, /deleted on another device/)).toBeVisible();
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await expect(shown(page, /another device deleted/)).toBeVisible();
+});

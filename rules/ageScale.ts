@@ -10,7 +10,7 @@ export const ageSchema = boundedInteger('Age', {
 });
 
 /** An age fixed at a fraction of the line's length. */
-export const pinSchema = z.object({
+const pinSchema = z.object({
   fraction: z.number().min(0).max(1),
   age: ageSchema,
 });

@@ -11,7 +11,7 @@ import {
 } from './geometry';
 import type {Size, TracedLine, Viewport} from './geometry';
 import {lineName} from './labels';
-import type {LineType, PhotoPoint} from './records';
+import {otherHand, type LineType, type PhotoPoint} from './records';
 import {comparePhotos, type DatedPhoto} from './timeline';
 
 type Measured = Size & {reference: PhotoPoint[] | null};
@@ -33,7 +33,7 @@ export function pairWith<Photo extends DatedPhoto>(
 ): Pair<Photo> | null {
   const others = photos.filter(({id}) => id !== photo.id).sort(comparePhotos);
   if (pairing === 'hands') {
-    const wanted = {left: 'right', right: 'left', unknown: null}[photo.hand];
+    const wanted = photo.hand === 'unknown' ? null : otherHand[photo.hand];
     const [other] = others
       .filter(({hand}) => hand === wanted)
       .sort((a, b) => timeApart(a, photo) - timeApart(b, photo));

@@ -44,7 +44,7 @@ export const signInSchema = tokensSchema.extend({
 const values = z.record(z.string(), z.unknown());
 
 /** Values that an edit replaced without having seen them. */
-export const conflictSchema = z.object({id: z.string(), values});
+const conflictSchema = z.object({id: z.string(), values});
 export type Conflict = z.infer<typeof conflictSchema>;
 
 /** A record as it syncs. A tombstone has `deleted` set and empty `fields`. */

@@ -237,3 +237,15 @@ export const fieldGroups: Record<EditableKind, string[][]> = {
 
 export const isDraft = (client: Pick<Editable<'client'>, 'name' | 'phone'>) =>
   isBlank(client.name) && isBlank(client.phone);
+
+/** Life, head, heart, fate, then the others. */
+export const inLineOrder = <Line extends {lineType: LineType}>(lines: Line[]) =>
+  [...lines].sort(
+    (a, b) => lineTypes.indexOf(a.lineType) - lineTypes.indexOf(b.lineType),
+  );
+
+export const otherHand = {
+  left: 'right',
+  right: 'left',
+  unknown: 'unknown',
+} as const;

@@ -161,7 +161,7 @@ export function sinceLastVisit<Photo, Event extends DatedEvent>(
 }
 
 /** Whole months from one partial date to a later one, counting only the parts that both have. */
-export function monthsBetween(from: string, to: string) {
+function monthsBetween(from: string, to: string) {
   const shared = Math.min(from.length, to.length);
   const a = dateParts(from.slice(0, shared));
   const b = dateParts(to.slice(0, shared));

@@ -130,3 +130,26 @@ test('a photo moved to a contributing client can be kept out of the pool', async
     }),
   );
 });
+
+test.each([
+  ['client', ClientEditScreen, 'Context notes', 'contextNotes'],
+  ['event', EventEditScreen, 'Note', 'note'],
+])(
+  'typing on a %s that another device deletes can be saved under Recovered',
+  async (kind, Screen, label, field) => {
+    const app = await startApp();
+    const clientId = await app.addClient({name: 'Asha'});
+    const eventId = await app.addEvent({clientId, date: '2015-01-01'});
+    await app.sync.flush();
+    app.show(Screen, {clientId, eventId});
+    await type(label, 'Typed meanwhile');
+    await app.backend.request({method: 'DELETE', url: `/clients/${clientId}`});
+    await app.sync.now();
+    await screen.findByText(/deleted on another device/);
+    await press('Save');
+    await waitFor(async () => {
+      const [{records}] = await app.records.recovered.list();
+      expect(Object.values(records[kind])[0][field]).toBe('Typed meanwhile');
+    });
+  },
+);

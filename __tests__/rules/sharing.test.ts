@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {isLocalOnly, linkStatus} from '../../rules/intake';
 import {ageRangeText} from '../../rules/pool';
+import {photoKeysOf} from '../../rules/relations';
 
 test('a link ends at its expiry, at its count, or when revoked', () => {
   const expiresAt = '2024-03-01T10:00:00.000Z';
@@ -29,5 +30,19 @@ test('the pool shows ages in five-year ranges', () => {
     '20–24',
     '25–29',
     '25–29',
+  ]);
+});
+
+test('a submission holds its photo only while it is pending', () => {
+  const keys = status =>
+    photoKeysOf({
+      kind: 'submission',
+      fields: {status, storageKey: 'k'},
+      conflicts: [],
+    });
+  assert.deepEqual(['pending', 'accepted', 'rejected'].map(keys), [
+    ['k'],
+    [],
+    [],
   ]);
 });

@@ -4,7 +4,7 @@ import path from 'node:path';
 import {test} from 'node:test';
 import {sql} from 'kysely';
 import {holds} from '../../rules/merge';
-import {photoKeysOf} from '../../server/features/records/rows';
+import {photoKeysOf} from '../../rules/relations';
 import {newFolder, ok, serverFor, startServer} from './support';
 
 // Each folder is a DATA_DIR as a released version left it. They are never regenerated.

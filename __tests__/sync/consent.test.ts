@@ -115,3 +115,21 @@ test('a photo that is kept out while it waits never reaches the pool', async t =
   await converge(phone);
   assert.match(uploads[0], /"keepOutOfPool":true/);
 });
+
+for (const moment of ['PUT /images', '/contribute']) {
+  test(`cancelling during ${moment} leaves nothing shared`, async t => {
+    const {phone, clientId, poolSize, isOn} = await setUp(t);
+    phone.intercept = () => serverError();
+    await phone.addImage(clientId);
+    const attempt = new AbortController();
+    phone.intercept = request => {
+      if (routeOf(request).includes(moment)) {
+        attempt.abort();
+      }
+    };
+    await phone.records.setContribution(clientId, true, attempt.signal);
+    await converge(phone);
+    assert.ok(attempt.signal.aborted);
+    assert.deepEqual([await isOn(), await poolSize()], [false, 0]);
+  });
+}

@@ -243,3 +243,17 @@ for (const reply of [
     assert.deepEqual(photoNames(a.disk), []);
   });
 }
+
+test('typing under a deleted client goes from every phone', async () => {
+  const {a, b, clientId, eventId} = await twoPhones();
+  for (const phone of [a, b]) {
+    await phone.records.typing.set(`event:${eventId}`, 'Half a note');
+    await phone.records.typing.set('client:new', 'Someone else');
+  }
+  await a.remove('client', clientId);
+  await converge(b);
+  for (const {records} of [a, b]) {
+    assert.equal(await records.typing.get(`event:${eventId}`), null);
+    assert.equal(await records.typing.get('client:new'), 'Someone else');
+  }
+});

@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import {monthNames} from '../../rules/dateEntry';
 import {dateParts, dayOf, precisionOf} from '../../rules/dates';
+import {handNames} from '../../rules/labels';
+import type {Hand} from '../../rules/records';
 
 /**
  * A partial date with only its known parts: "2015", "Mar 2015", "14 Mar 2015".
@@ -23,3 +25,7 @@ export const dayText = (moment: string) => dateText(dayOf(moment));
 /** The day on this device's clock, for a moment that the server may have written. */
 export const localDayText = (moment: string) =>
   dayjs(moment).format('D MMM YYYY');
+
+/** A photo's accessible name: "Left hand, 14 Mar 2023". */
+export const photoName = ({hand, takenAt}: {hand: Hand; takenAt: string}) =>
+  `${handNames[hand]}, ${dayText(takenAt)}`;

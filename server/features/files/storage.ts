@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {photoKeysOf} from '../../../rules/relations';
 import type {FileStore} from '../../adapters/fileStore';
 import type {Db} from '../../db/tables';
 import type {Jobs} from '../../jobs';
@@ -6,7 +7,6 @@ import type {PreparedPhoto} from '../../photos/prepare';
 import {hour} from '../../rates';
 import {Refusal} from '../../refusal';
 import type {AccountWrite, Follower} from '../records/accountWrite';
-import {photoKeysOf} from '../records/rows';
 
 export type PhotoSize = 'full' | 'thumb';
 export const fileOf = (path: string, size: PhotoSize) =>

@@ -2,7 +2,7 @@ import {lengthPct} from '../../../rules/geometry';
 import {limits} from '../../../rules/limits';
 import {fitWithin} from '../../../rules/photos';
 import type {PoolFilter, PoolItem} from '../../../rules/pool';
-import {lineTypes, type Fields} from '../../../rules/records';
+import {inLineOrder, type Fields} from '../../../rules/records';
 import type {Db} from '../../db/tables';
 
 export type Palm = Pick<PoolItem, 'hand' | 'width' | 'height' | 'lines'>;
@@ -18,18 +18,14 @@ export const palmOf = (
 ): Palm => ({
   hand: image.hand,
   ...fitWithin(image, limits.poolEdge),
-  lines: lines
-    .map(({lineType, points}) => {
-      const length = lengthPct(points, image.reference, image);
-      return {
-        lineType,
-        points: points.map(({x, y}) => ({x: rounded(x, 4), y: rounded(y, 4)})),
-        lengthPct: length === null ? null : rounded(length, 1),
-      };
-    })
-    .sort(
-      (a, b) => lineTypes.indexOf(a.lineType) - lineTypes.indexOf(b.lineType),
-    ),
+  lines: inLineOrder(lines).map(({lineType, points}) => {
+    const length = lengthPct(points, image.reference, image);
+    return {
+      lineType,
+      points: points.map(({x, y}) => ({x: rounded(x, 4), y: rounded(y, 4)})),
+      lengthPct: length === null ? null : rounded(length, 1),
+    };
+  }),
 });
 
 /** Only ages that the practitioner entered, in an order that says nothing of dates. */

@@ -1,6 +1,7 @@
 import type {Conflict, Row} from '../../../rules/contract';
 import type {Fields, Kind} from '../../../rules/records';
 import type {Transact} from '../../db/sharedCommits';
+import {parentOf} from '../../../rules/relations';
 import type {Db} from '../../db/tables';
 import {accountDeleted, notFound, Refusal} from '../../refusal';
 import {
@@ -11,7 +12,7 @@ import {
   updateRecord,
   type Account,
 } from './queries';
-import {childRows, findRow, parentOf, type LiveRow} from './rows';
+import {childRows, findRow, type LiveRow} from './rows';
 
 export type Change = {before: Row | undefined; after: Row};
 /** Told of each record's change inside its transaction. Throwing undoes the whole write. */

@@ -2,19 +2,18 @@ import {randomUUID} from 'node:crypto';
 import type {Row} from '../../../rules/contract';
 import {roomProblem, type CountedKind} from '../../../rules/limits';
 import {merge, type Operation} from '../../../rules/merge';
-import {phoneDigits} from '../../../rules/phone';
 import {
   defaultFields,
-  isDraft,
   wholeSchemas,
   type EditableKind,
   type Fields,
 } from '../../../rules/records';
+import {deriveClient, parentOf} from '../../../rules/relations';
 import {parseOrRefuse} from '../../http/errors';
 import {Refusal} from '../../refusal';
 import {recordDeleted, type AccountWrite} from './accountWrite';
 import {countChildren} from './queries';
-import {parentOf, type LiveRow} from './rows';
+import type {LiveRow} from './rows';
 
 /** A PUT's body: the fields to set, flat, beside what makes it safe to repeat and merge. */
 export type EditBody = Partial<Omit<Operation, 'fields'>> &
@@ -48,20 +47,6 @@ async function checkArrival(
   const [siblings] = await countChildren(write.db, {parentId: parent.id, kind});
   checkRoom(kind, siblings!.count);
 }
-
-/** A client with the fields that follow from the others. */
-const deriveClient = (client: Partial<Fields<'client'>>, now: string) => {
-  const {name = null, phone = null, createdAt = now} = client;
-  return {
-    facePhotoKey: null,
-    contributeEnabled: false,
-    lastVisitAt: new Date(createdAt).toISOString(),
-    ...client,
-    phoneDigits: phoneDigits(phone),
-    isDraft: isDraft({name, phone}),
-    updatedAt: now,
-  };
-};
 
 /**
  * Creates a record or merges an edit into it. `initial` holds what a new record

@@ -1,10 +1,5 @@
 import type {Row} from '../../../rules/contract';
-import {
-  defaultFields,
-  parents,
-  type Fields,
-  type Kind,
-} from '../../../rules/records';
+import {defaultFields, type Fields, type Kind} from '../../../rules/records';
 import type {Db, Tables} from '../../db/tables';
 import {notFound} from '../../refusal';
 import {recordsById} from './queries';
@@ -21,16 +16,6 @@ export const toRow = <K extends Kind = Kind>(stored: StoredRow) =>
     fields: JSON.parse(stored.fields),
     conflicts: JSON.parse(stored.conflicts),
   }) as Row<K>;
-
-/** The kind and id of the record that these fields belong under. */
-export function parentOf(kind: Kind, fields: object) {
-  if (!(kind in parents)) {
-    return undefined;
-  }
-  const parent = parents[kind as keyof typeof parents];
-  const id = (fields as Record<string, string | undefined>)[parent.field];
-  return id === undefined ? undefined : {kind: parent.kind, id};
-}
 
 /** A record or its tombstone; undefined if there never was one. Another account's is a 404. */
 export async function findRow<K extends Kind>(
@@ -75,23 +60,4 @@ export async function readProfile(
 ): Promise<Fields<'profile'>> {
   const row = await findRow(db, accountId, 'profile', accountId);
   return {...defaultFields('').profile, ...row?.fields};
-}
-
-/** The keys of the stored photos that a row refers to. */
-export function photoKeysOf(row: Row | undefined): string[] {
-  if (!row || row.deleted) {
-    return [];
-  }
-  switch (row.kind) {
-    case 'image':
-      return [row.fields.storageKey];
-    case 'submission':
-      return row.fields.status === 'pending' ? [row.fields.storageKey] : [];
-    case 'client':
-      return [row.fields, ...row.conflicts.map(({values}) => values)]
-        .map(values => values.facePhotoKey)
-        .filter(key => typeof key === 'string');
-    default:
-      return [];
-  }
 }

@@ -1,6 +1,6 @@
 import {Image, StyleSheet, View} from 'react-native';
 import {handNames} from '../../../rules/labels';
-import type {Hand} from '../../../rules/records';
+import {otherHand, type Hand} from '../../../rules/records';
 import {Button, ButtonRow} from '../../components/Button';
 import {HandChoice} from '../../components/HandChoice';
 import {Icon} from '../../components/Icon';
@@ -11,8 +11,6 @@ import {useServices} from '../../context/services';
 import {column, sizes, usePalette} from '../../theme';
 import {PhotoStage, useIsSideways} from './PhotoStage';
 import type {SavedPhoto} from './useSavePhotos';
-
-const otherHand = {left: 'right', right: 'left', unknown: 'unknown'} as const;
 
 type Props = {
   saved: SavedPhoto;

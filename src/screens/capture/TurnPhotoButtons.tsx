@@ -2,6 +2,7 @@ import {Button, ButtonRow} from '../../components/Button';
 import {useTask} from '../../context/feedback';
 import {useChildren, usePhotoUri} from '../../context/records';
 import {useServices} from '../../context/services';
+import {useIsDictating} from '../../context/useDictation';
 import {usePhotoPicker} from '../../context/usePhotoPicker';
 import type {PalmImage} from '../../types/records';
 
@@ -12,6 +13,7 @@ export function TurnPhotoButtons({image, onReplaced}: Props) {
   const {records} = useServices();
   const {turn} = usePhotoPicker();
   const {run, busy} = useTask('The photo was not changed');
+  const dictating = useIsDictating();
   const lines = useChildren('line', image.id).data;
   const uri = usePhotoUri(image.storageKey, 'full').data;
   if (lines?.length !== 0) {
@@ -21,7 +23,7 @@ export function TurnPhotoButtons({image, onReplaced}: Props) {
   const {takenAt, dateGuessed} = image;
   const action = (how: 'rotate' | 'mirror') => ({
     kind: 'outline' as const,
-    disabled: busy || !uri,
+    disabled: busy || dictating || !uri,
     onPress: () =>
       run(async () => {
         const photo = await turn(

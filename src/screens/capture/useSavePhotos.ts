@@ -4,18 +4,9 @@ import {confirm} from '../../context/feedback';
 import {useServices} from '../../context/services';
 import type {PreparedPhoto} from '../../types/photos';
 import {messageOf} from '../../utils/problem';
+import {askToContribute} from '../shared/askToContribute';
 
 export type SavedPhoto = {clientId: string; imageId: string};
-
-/** Dismissing the question keeps the photos private. */
-const askToContribute = (count: number) =>
-  confirm({
-    title: `Contribute ${count === 1 ? 'this photo' : `these ${count} photos`}?`,
-    message:
-      'This client’s palms go to the community pool. Keep a photo out if it shows a face or anything private.',
-    confirmTitle: 'Contribute',
-    cancelTitle: 'Keep out',
-  });
 
 const askToRetry = (error: unknown) =>
   confirm({

@@ -24,6 +24,7 @@ import {
   useTypingStore,
   type TypingStore,
 } from '../shared/useKeptForm';
+import {DeletedNotice, useLastKnown} from '../shared/useLastKnown';
 import {FacePicker, type FaceChange} from './FacePicker';
 import {SamePhoneNotice} from './SamePhoneNotice';
 
@@ -40,13 +41,14 @@ export function ClientEditScreen({route, navigation}: Props) {
   const [clientId] = useState(() => editedId ?? newId());
   const query = useRecord('client', clientId);
   const store = useTypingStore<ClientTyping>(`client:${editedId ?? 'new'}`);
-  if (editedId && !query.data) {
+  const client = useLastKnown(editedId ? query.data : null);
+  if (editedId && !client) {
     return <Unavailable query={query} what="client" />;
   }
   return store.ready ? (
     <ClientForm
-      {...{clientId, store, navigation}}
-      client={editedId ? (query.data ?? undefined) : undefined}
+      {...{clientId, client, store, navigation}}
+      deleted={Boolean(client && !query.data)}
     />
   ) : (
     <Loading />
@@ -56,11 +58,13 @@ export function ClientEditScreen({route, navigation}: Props) {
 function ClientForm({
   clientId,
   client,
+  deleted,
   store,
   navigation,
 }: Pick<Props, 'navigation'> & {
   clientId: string;
   client?: Client;
+  deleted: boolean;
   store: TypingStore<ClientTyping>;
 }) {
   const {records} = useServices();
@@ -85,7 +89,11 @@ function ClientForm({
       if (face !== undefined) {
         await records.setFace(clientId, face);
       }
-      await finish(() => navigation.popTo('ClientDetail', {clientId}));
+      await finish(() =>
+        deleted
+          ? navigation.popToTop()
+          : navigation.popTo('ClientDetail', {clientId}),
+      );
     }),
   );
 
@@ -98,6 +106,7 @@ function ClientForm({
 
   return (
     <Page>
+      {deleted && <DeletedNotice />}
       <Card>
         <FacePicker
           savedKey={client?.facePhotoKey ?? null}

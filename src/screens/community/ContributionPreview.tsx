@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {counted, handNames} from '../../../rules/labels';
+import {counted} from '../../../rules/labels';
 import {Button, ButtonRow} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {Icon} from '../../components/Icon';
@@ -11,7 +11,7 @@ import {useChildren} from '../../context/records';
 import {useServices} from '../../context/services';
 import {sizes, usePalette} from '../../theme';
 import type {PalmImage} from '../../types/records';
-import {dayText} from '../../utils/dateText';
+import {photoName} from '../../utils/dateText';
 import {messageOf} from '../../utils/problem';
 import {Photo} from '../shared/Photo';
 
@@ -29,6 +29,12 @@ export function ContributionPreview({clientId, onClose}: Props) {
     choices[image.id] ?? image.keepOutOfPool;
   const sharedCount = images?.filter(image => !isKeptOut(image)).length ?? 0;
 
+  const [attempt] = useState(() => new AbortController());
+  function cancel() {
+    attempt.abort();
+    onClose();
+  }
+
   async function contribute() {
     setBusy(true);
     try {
@@ -39,8 +45,10 @@ export function ContributionPreview({clientId, onClose}: Props) {
           fields: {keepOutOfPool},
         })),
       );
-      await records.setContribution(clientId, true);
-      onClose();
+      await records.setContribution(clientId, true, attempt.signal);
+      if (!attempt.signal.aborted) {
+        onClose();
+      }
     } catch (error) {
       // Shown here: iOS cannot raise a second dialog over this one.
       setFailure(messageOf(error));
@@ -51,12 +59,12 @@ export function ContributionPreview({clientId, onClose}: Props) {
   return (
     <Dialog
       title="Contribute palm images?"
-      onClose={onClose}
+      onClose={cancel}
       footer={
         <>
           {failure && <Notice kind="error" message={failure} />}
           <ButtonRow>
-            <Button kind="outline" title="Cancel" onPress={onClose} />
+            <Button kind="outline" title="Cancel" onPress={cancel} />
             <Button
               title="Contribute"
               loading={busy}
@@ -89,7 +97,8 @@ export function ContributionPreview({clientId, onClose}: Props) {
               key={image.id}
               role="checkbox"
               aria-checked={!keptOut}
-              aria-label={`${handNames[image.hand]}, ${dayText(image.takenAt)}`}
+              aria-label={photoName(image)}
+              disabled={busy}
               onPress={() => setChoices({...choices, [image.id]: !keptOut})}
               style={styles.tile}>
               <Photo

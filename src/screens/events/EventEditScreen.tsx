@@ -31,6 +31,7 @@ import {
   useTypingStore,
   type TypingStore,
 } from '../shared/useKeptForm';
+import {DeletedNotice, useLastKnown} from '../shared/useLastKnown';
 import {AgeProposals} from './AgeProposals';
 import {ShowOnPalm} from './ShowOnPalm';
 
@@ -61,8 +62,9 @@ export function EventEditScreen({route, navigation}: Props) {
   const store = useTypingStore<EventTyping>(
     `event:${editedId ?? `new:${clientId}:${age ?? ''}`}`,
   );
-  const client = clientQuery.data;
-  const event = editedId ? (eventQuery.data ?? undefined) : undefined;
+  const client = useLastKnown(clientQuery.data);
+  const event = useLastKnown(editedId ? eventQuery.data : null);
+  const deleted = !clientQuery.data || Boolean(event && !eventQuery.data);
   if (!client) {
     return <Unavailable query={clientQuery} what="client" />;
   }
@@ -72,7 +74,9 @@ export function EventEditScreen({route, navigation}: Props) {
   const initial =
     age === undefined || event ? eventTyping(event) : typingAtAge(client, age);
   return store.ready ? (
-    <EventForm {...{client, event, eventId, initial, store, navigation}} />
+    <EventForm
+      {...{client, event, deleted, eventId, initial, store, navigation}}
+    />
   ) : (
     <Loading />
   );
@@ -81,6 +85,7 @@ export function EventEditScreen({route, navigation}: Props) {
 function EventForm({
   client: {id: clientId, birthDate},
   event,
+  deleted,
   eventId,
   initial,
   store,
@@ -88,12 +93,14 @@ function EventForm({
 }: Pick<Props, 'navigation'> & {
   client: Client;
   event?: LifeEvent;
+  deleted: boolean;
   eventId: string;
   initial: EventTyping;
   store: TypingStore<EventTyping>;
 }) {
   const {records} = useServices();
   const remove = useRemove();
+  const deleting = useTask('Couldn’t delete the event');
   const {run, busy} = useTask('Couldn’t save the event');
   const {form, typed, opened, submit, finish} = useKeptForm({
     store,
@@ -131,16 +138,12 @@ function EventForm({
       }));
     if (meant) {
       await run(async () => {
-        await records.save(
-          event
-            ? {
-                kind: 'event',
-                id: eventId,
-                fields,
-                opened: eventForm.safeParse(opened).data,
-              }
-            : {kind: 'event', id: eventId, fields: {...fields, clientId}},
-        );
+        await records.save({
+          kind: 'event',
+          id: eventId,
+          fields: {...fields, clientId},
+          opened: event && {...event, ...eventForm.safeParse(opened).data},
+        });
         await finish();
       });
     }
@@ -158,6 +161,7 @@ function EventForm({
 
   return (
     <Page>
+      {deleted && !deleting.busy && <DeletedNotice />}
       {event && <ConflictNotice kind="event" record={event} />}
       <Card>
         <Pills
@@ -221,7 +225,7 @@ function EventForm({
             tone="errorText"
             icon="delete-outline"
             title="Delete event"
-            onPress={() => deleteEvent(event)}
+            onPress={() => deleting.run(() => deleteEvent(event))}
           />
         </>
       )}

@@ -6,6 +6,7 @@ import {firstPair, pairings, pairWith} from '../../../rules/compare';
 import type {Pair} from '../../../rules/compare';
 import {dayOf} from '../../../rules/dates';
 import {eventsBetween} from '../../../rules/timeline';
+import {inLineOrder} from '../../../rules/records';
 import {Card} from '../../components/Card';
 import {Pill} from '../../components/Choices';
 import {StateCard, Unavailable} from '../../components/States';
@@ -19,7 +20,6 @@ import {LengthsCard} from './compare/LengthsCard';
 import {Panes, type Side} from './compare/Panes';
 import {PhotoChoice} from './compare/PhotoChoice';
 import {EventRow, FirstFew} from './EventRow';
-import {inLineOrder} from './usePalm';
 
 const pairingNames = {time: 'Then and now', hands: 'Left and right'};
 

@@ -8,6 +8,7 @@ import {newId, useProfile} from '../../context/records';
 import {useKept} from '../../context/useKeptText';
 import type {MeasuredLine} from '../../types/records';
 import type {ScreenProps} from '../../types/routes';
+import {DeletedNotice} from '../shared/useLastKnown';
 import {Editor} from './measure/Editor';
 import type {Tracing} from './measure/useTracing';
 import {usePalm, type Palm} from './usePalm';
@@ -48,7 +49,7 @@ function tracingOf(
 
 export function MeasureScreen({route}: ScreenProps<'Measure'>) {
   const {imageId, lineId} = route.params;
-  const {palm, query} = usePalm(imageId);
+  const {palm, query, deleted} = usePalm(imageId, {outlivesDeletion: true});
   const profileQuery = useProfile();
   const profile = profileQuery.data;
   const keeper = useKept<Tracing>(`tracing/${imageId}/${lineId ?? 'new'}`);
@@ -76,5 +77,10 @@ export function MeasureScreen({route}: ScreenProps<'Measure'>) {
     }
     return <Unavailable query={query} what="line" />;
   }
-  return <Editor {...{palm, profile, start, keeper}} />;
+  return (
+    <>
+      {deleted && <DeletedNotice />}
+      <Editor {...{palm, profile, start, keeper}} />
+    </>
+  );
 }

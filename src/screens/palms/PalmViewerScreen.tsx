@@ -5,6 +5,7 @@ import {comparePhotos} from '../../../rules/timeline';
 import {IconButton} from '../../components/Button';
 import {Unavailable} from '../../components/States';
 import {Text} from '../../components/Text';
+import {useIsDictating} from '../../context/useDictation';
 import type {ScreenProps} from '../../types/routes';
 import {usePalm} from './usePalm';
 import {Viewer} from './viewer/Viewer';
@@ -16,6 +17,8 @@ export function PalmViewerScreen({
   const {imageId, eventId} = route.params;
   const {palm, query} = usePalm(imageId);
   const [hand, photos] = [palm?.image.hand, palm?.photos];
+  // Another photo means another notes field, which would drop the words on their way.
+  const dictating = useIsDictating();
   const open = useCallback(
     (id: string) => navigation.setParams({imageId: id}),
     [navigation],
@@ -37,7 +40,7 @@ export function PalmViewerScreen({
           label={`${by < 0 ? 'Previous' : 'Next'} photo of this hand`}
           tone="onPrimary"
           size={30}
-          disabled={!target}
+          disabled={!target || dictating}
           onPress={() => target && open(target.id)}
         />
       );
@@ -53,7 +56,7 @@ export function PalmViewerScreen({
           </View>
         ),
     });
-  }, [navigation, hand, photos, imageId, open]);
+  }, [navigation, hand, photos, imageId, open, dictating]);
 
   return palm ? (
     <Viewer

@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
 import {today} from '../../../rules/dates';
-import {handNames} from '../../../rules/labels';
 import {lifeMoments, type LifeMoment} from '../../../rules/moments';
-import {lineTypes} from '../../../rules/records';
+import {inLineOrder} from '../../../rules/records';
 import type {CanvasPhoto} from '../../components/canvas/PhotoCanvas';
 import {useChildren, usePhotoUri, useRecord} from '../../context/records';
 import type {LifeEvent, MeasuredLine, PalmImage} from '../../types/records';
-import {dayText} from '../../utils/dateText';
+import {photoName} from '../../utils/dateText';
+import {useLastKnown} from '../shared/useLastKnown';
 
 /** A photo with all that is drawn on it or listed beside it. */
 export type Palm = {
@@ -19,14 +19,8 @@ export type Palm = {
   moments: LifeMoment[];
 };
 
-/** Life, head, heart, fate, then the others. */
-export const inLineOrder = (lines: MeasuredLine[]) =>
-  [...lines].sort(
-    (a, b) => lineTypes.indexOf(a.lineType) - lineTypes.indexOf(b.lineType),
-  );
-
 /** `query` explains a missing `palm` to <Unavailable>. */
-export function usePalm(imageId: string) {
+export function usePalm(imageId: string, {outlivesDeletion = false} = {}) {
   const imageQuery = useRecord('image', imageId);
   const image = imageQuery.data;
   const clientId = image?.clientId;
@@ -45,17 +39,22 @@ export function usePalm(imageId: string) {
     () => events && lifeMoments(birthDate, events, today()),
     [birthDate, events],
   );
-  const palm: Palm | undefined =
-    image && client && lines && photos && events && moments
-      ? {image, lines, photos, events, birthDate, moments}
-      : undefined;
+  const current = useMemo(
+    (): Palm | undefined =>
+      image && client && lines && photos && events && moments
+        ? {image, lines, photos, events, birthDate, moments}
+        : undefined,
+    [image, client, lines, photos, events, birthDate, moments],
+  );
+  const lastKnown = useLastKnown(current);
   const others = [clientQuery, linesQuery, photosQuery, eventsQuery];
   const waiting = others.find(each => each.error || each.isPending);
-  return {palm, query: (image && waiting) || imageQuery};
+  return {
+    palm: outlivesDeletion ? lastKnown : current,
+    deleted: image === null,
+    query: (image && waiting) || imageQuery,
+  };
 }
-
-export const photoName = (image: PalmImage) =>
-  `${handNames[image.hand]}, ${dayText(image.takenAt)}`;
 
 /** The thumbnail stands in until the full photo is here, or when it cannot be fetched. */
 export function useCanvasPhoto(image: PalmImage) {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {plainText} from '../../../rules/text';
 import {Button, ButtonRow} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -21,6 +21,7 @@ export function DeleteAccountScreen({
   const [typed, setTyped] = useState('');
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
+  useEffect(() => account.stopErasing, [account]);
 
   async function erase() {
     setBusy(true);

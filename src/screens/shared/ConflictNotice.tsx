@@ -10,6 +10,7 @@ import {usePhotoUri, useRecord} from '../../context/records';
 import {useServices} from '../../context/services';
 import {sizes, usePalette} from '../../theme';
 import {bothVersions, describeVersion} from '../../utils/versionText';
+import {askToContribute} from './askToContribute';
 
 type Props = {
   kind: EditableKind;
@@ -44,11 +45,20 @@ function OtherVersion({kind, record, conflict}: Props & {conflict: Conflict}) {
   const settle = (fields?: Conflict['values']) =>
     records.settle(kind, record.id, conflict.id, fields);
   async function takeIt() {
-    if (!facePhotoKey) {
-      return settle(values);
+    if (facePhotoKey) {
+      await sync.photoUri(facePhotoKey, 'full');
+      return records.settleFace(record.id, conflict.id, facePhotoKey);
     }
-    await sync.photoUri(facePhotoKey, 'full');
-    return records.settleFace(record.id, conflict.id, facePhotoKey);
+    if (facePhotoKey === null) {
+      await records.setFace(record.id, null);
+      return settle();
+    }
+    const joinsPool =
+      kind === 'image' &&
+      clientId &&
+      (await records.get('client', clientId))?.contributeEnabled;
+    const keptOut = joinsPool && !(await askToContribute(1));
+    return settle(keptOut ? {...values, keepOutOfPool: true} : values);
   }
   const choice = (title: string, task: () => Promise<void>) => (
     <Button

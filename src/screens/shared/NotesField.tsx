@@ -6,6 +6,7 @@ import {IconButton} from '../../components/Button';
 import {Notice} from '../../components/States';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
+import {useOnline} from '../../context/session';
 import {useDictation, useDictationLanguage} from '../../context/useDictation';
 import {sizes, usePalette} from '../../theme';
 
@@ -19,6 +20,7 @@ type Props = {
 
 const DENIED =
   'Microphone access is off. Allow it in your settings to dictate.';
+const OFFLINE = 'Dictation needs a connection.';
 const NO_MODEL = 'Dictation is not set up on this server.';
 
 /** A notes field that also takes dictation, at the cursor. */
@@ -46,7 +48,11 @@ export function NotesField({onBlur, ...field}: Props) {
     }
   });
 
-  const tooltip = phase === 'denied' ? DENIED : language === null && NO_MODEL;
+  const offline = !useOnline() && phase !== 'recording';
+  const tooltip =
+    (phase === 'denied' && DENIED) ||
+    (language === null && NO_MODEL) ||
+    (offline && OFFLINE);
   const dictate = language ? `Dictate in ${language}` : 'Dictate';
   const status = {
     idle: language ? `Tap the mic to dictate in ${language}.` : '',

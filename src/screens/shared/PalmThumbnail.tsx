@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {counted, handNames} from '../../../rules/labels';
+import {counted} from '../../../rules/labels';
 import {LinesOverlay} from '../../components/LinesOverlay';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useChildren} from '../../context/records';
 import {sizes, usePalette} from '../../theme';
 import type {PalmImage} from '../../types/records';
-import {dayText} from '../../utils/dateText';
+import {photoName} from '../../utils/dateText';
 import {Photo} from './Photo';
 import {needsBadge, SyncBadge} from './SyncBadge';
 
@@ -28,8 +28,7 @@ export const PalmThumbnail = memo(function Thumbnail({
   const scale = Math.max(width / image.width, height / image.height);
   const whole = {width: image.width * scale, height: image.height * scale};
   const name = [
-    handNames[image.hand],
-    dayText(image.takenAt),
+    photoName(image),
     ...(lines.length > 0 ? [counted(lines.length, 'line')] : []),
   ].join(', ');
   return (

@@ -148,6 +148,10 @@ export function createAccount(parts: Parts) {
     signOut: () => changes.runExclusive(signOut),
     /** Deletes the account everywhere. After a failure it can be called again. */
     erase: () => changes.runExclusive(erase),
+    /** No retry will follow, so word that the account is gone wipes this device again. */
+    stopErasing() {
+      erasing = false;
+    },
 
     serverAddress: platform.serverAddress.read,
     async setServerAddress(baseURL: string) {

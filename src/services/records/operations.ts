@@ -2,10 +2,10 @@ import equal from 'fast-deep-equal';
 import {pick, unitsOf} from '../../../rules/merge';
 import {
   editableSchemas,
-  parents,
   type EditableKind,
   type Kind,
 } from '../../../rules/records';
+import {parentOf} from '../../../rules/relations';
 
 export type Values = Record<string, unknown>;
 export type RecordKey = {kind: Kind; id: string};
@@ -51,9 +51,7 @@ export const keyOf = ({kind, recordId}: Operation): RecordKey => ({
 });
 
 export const parentIdOf = (kind: Kind, fields: Values | null) =>
-  kind === 'client' || kind === 'profile'
-    ? null
-    : ((fields?.[parents[kind].field] as string | undefined) ?? null);
+  parentOf(kind, fields)?.id ?? null;
 
 /** The photo file that must outlive the operation. */
 export function fileKeyOf(operation: Operation) {

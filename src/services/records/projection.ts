@@ -1,6 +1,6 @@
 import type {Conflict} from '../../../rules/contract';
-import {phoneDigits} from '../../../rules/phone';
-import {defaultFields, isDraft, type Editable} from '../../../rules/records';
+import {defaultFields} from '../../../rules/records';
+import {deriveClient} from '../../../rules/relations';
 import type {SyncState} from '../../types/records';
 import {creates, type Queued, type RecordKey, type Values} from './operations';
 
@@ -34,20 +34,6 @@ function applied(record: Values, operation: Queued): Values {
   }
 }
 
-/** Stands in for what the server derives, until it has. */
-function withDerived(client: Values): Values {
-  const {name, phone, createdAt} = client as Editable<'client'>;
-  return {
-    facePhotoKey: null,
-    contributeEnabled: false,
-    lastVisitAt: createdAt,
-    updatedAt: createdAt,
-    ...client,
-    phoneDigits: phoneDigits(phone),
-    isDraft: isDraft({name, phone}),
-  };
-}
-
 function stateOf({kind}: Known, pending: Queued[]): SyncState {
   if (pending.some(({failure}) => failure !== null)) {
     return 'failed';
@@ -67,12 +53,14 @@ export function project(known: Known, pending: Queued[]): Shown | null {
   if (known.deleted || !start) {
     return null;
   }
-  const record = pending.reduce(applied, start);
+  const record = pending.reduce<Values>(applied, start);
   const dismissed = pending.flatMap(operation =>
     operation.type === 'edit' ? (operation.dismiss ?? []) : [],
   );
   return {
-    ...(known.kind === 'client' ? withDerived(record) : record),
+    ...(known.kind === 'client'
+      ? deriveClient(record, String(record.updatedAt ?? record.createdAt))
+      : record),
     conflicts: known.conflicts.filter(({id}) => !dismissed.includes(id)),
     syncState: stateOf(known, pending),
   };

@@ -1,5 +1,5 @@
 import type {Conflict} from '../../../rules/contract';
-import type {Kind} from '../../../rules/records';
+import {photoKeysOf} from '../../../rules/relations';
 import {updateClientList} from './clientList';
 import {
   creates,
@@ -52,14 +52,9 @@ export async function loadHeld(sql: Sql, keys: RecordKey[]): Promise<Held[]> {
   });
 }
 
-function photoKeyIn(kind: Kind, values: Values | null) {
-  const key = kind === 'client' ? values?.facePhotoKey : values?.storageKey;
-  return typeof key === 'string' && values?.status !== 'rejected' ? [key] : [];
-}
-const photoKeys = ({kind, fields, shown, conflicts}: Held) => [
-  ...conflicts.flatMap(({values}) => photoKeyIn(kind, values)),
-  ...photoKeyIn(kind, fields),
-  ...photoKeyIn(kind, shown),
+const photoKeys = (held: Held) => [
+  ...photoKeysOf(held),
+  ...photoKeysOf({kind: held.kind, fields: held.shown, conflicts: []}),
 ];
 
 export const markUnused = (sql: Sql, keys: string[]) =>

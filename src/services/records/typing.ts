@@ -1,13 +1,14 @@
 import {namedValue} from './namedValues';
-import type {Sql, Store} from './store';
+import {json, type Sql, type Store} from './store';
 
 const slot = <Value>(key: string) => namedValue<Value>(`typing ${key}`);
 
 /** Forms put their record's id in their key. */
-export const dropTyping = (sql: Sql, recordId: string) =>
+export const dropTyping = (sql: Sql, recordIds: string[]) =>
   sql(
-    `DELETE FROM named_values WHERE key LIKE 'typing %' AND instr(key, ?)`,
-    recordId,
+    `DELETE FROM named_values WHERE key LIKE 'typing %'
+      AND EXISTS (SELECT 1 FROM json_each(?) AS id WHERE instr(named_values.key, id.value))`,
+    json(recordIds),
   );
 
 /** Keeps unsaved typing. Keystrokes that outrun the disk share one write. */

@@ -23,7 +23,7 @@ export function createConsent(
   {store, editor, backend}: SyncContext,
   engine: Engine,
 ) {
-  async function turnOn(clientId: string) {
+  async function turnOn(clientId: string, signal?: AbortSignal) {
     const agreed = await store.read(sql => offeredPhotos(sql, clientId));
     await engine.exchange(clientId);
     const seen = await store.read(async sql => {
@@ -44,13 +44,23 @@ export function createConsent(
       }
       return (await position.get(sql))?.cursor;
     });
-    const row = await backend.request({
-      method: 'PUT',
-      url: `/clients/${clientId}/contribute`,
-      data: {enabled: true, seen},
-      schema: rowSchema,
-    });
-    await store.write(sql => storeRows(sql, [row]));
+    if (signal?.aborted) {
+      return;
+    }
+    try {
+      const row = await backend.request({
+        method: 'PUT',
+        url: `/clients/${clientId}/contribute`,
+        data: {enabled: true, seen},
+        schema: rowSchema,
+      });
+      await store.write(sql => storeRows(sql, [row]));
+    } finally {
+      // A request that is on its way cannot be called back, only undone.
+      if (signal?.aborted) {
+        await turnOff(clientId);
+      }
+    }
   }
 
   const turnOff = (clientId: string) =>
@@ -69,9 +79,13 @@ export function createConsent(
     });
 
   return {
-    /** Turning on needs a connection. Turning off is queued ahead of everything else. */
-    async setContribution(clientId: string, enabled: boolean) {
-      await (enabled ? turnOn(clientId) : turnOff(clientId));
+    /** Turning on needs a connection, and `signal` cancels it. Turning off is queued ahead of everything else. */
+    async setContribution(
+      clientId: string,
+      enabled: boolean,
+      signal?: AbortSignal,
+    ) {
+      await (enabled ? turnOn(clientId, signal) : turnOff(clientId));
       engine.retryAtOnce();
     },
     async withdrawAll() {

@@ -60,7 +60,10 @@ async function dropWork(sql: Sql, id: string) {
   const operations = await findOperations(sql, inFamily, [id]);
   await dequeue(sql, operations);
   await dropUnacknowledged(sql, operations);
-  await dropTyping(sql, id);
+  await dropTyping(
+    sql,
+    operations.map(({recordId}) => recordId),
+  );
 }
 
 /** Deleting goes straight to the server, in two steps with the question between them. */

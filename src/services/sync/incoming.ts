@@ -5,6 +5,7 @@ import {PROFILE_ID} from '../records/operations';
 import type {Known} from '../records/projection';
 import {loadHeld, putRecords, type Held} from '../records/rows';
 import type {Sql} from '../records/store';
+import {dropTyping} from '../records/typing';
 
 export type ServerRow = z.infer<typeof rowSchema>;
 
@@ -33,5 +34,9 @@ export async function storeRows(sql: Sql, serverRows: ServerRow[]) {
     stored.map(({held}) => held),
     stored.map(({row}) => row),
   );
+  const deletedIds = stored.flatMap(({row}) => (row.deleted ? [row.id] : []));
+  if (deletedIds.length > 0) {
+    await dropTyping(sql, deletedIds);
+  }
   return arrivals;
 }

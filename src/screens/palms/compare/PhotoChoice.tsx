@@ -9,10 +9,9 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {sizes} from '../../../theme';
 import type {PalmImage} from '../../../types/records';
-import {dayText} from '../../../utils/dateText';
+import {dayText, photoName} from '../../../utils/dateText';
 import {Photo} from '../../shared/Photo';
 import {FirstFew} from '../EventRow';
-import {photoName} from '../usePalm';
 
 const Caption = ({photo}: {photo: PalmImage}) => (
   <View style={styles.fill}>

@@ -62,7 +62,7 @@ export function useTracing({image}: Palm, start: Tracing, keeper: Keeper) {
           kind: 'image',
           id: image.id,
           fields: {reference},
-          opened: {reference: opened.reference},
+          opened: {...image, reference: opened.reference},
         });
       }
       if (!widthOnly) {

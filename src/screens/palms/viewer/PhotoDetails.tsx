@@ -9,10 +9,12 @@ import {HandChoice} from '../../../components/HandChoice';
 import {IconRow} from '../../../components/Rows';
 import {FieldLabel, Text} from '../../../components/Text';
 import {useTask} from '../../../context/feedback';
+import {useRecord} from '../../../context/records';
 import {useServices} from '../../../context/services';
 import {useRemove} from '../../../context/useRemove';
 import type {LifeEvent} from '../../../types/records';
 import {TurnPhotoButtons} from '../../capture/TurnPhotoButtons';
+import {KeepOutToggle} from '../../shared/KeepOutToggle';
 import {SyncBadge} from '../../shared/SyncBadge';
 import {EventRow} from '../EventRow';
 import type {Palm} from '../usePalm';
@@ -63,7 +65,8 @@ export const PhotoDetails = memo(function Details({
   const {id, clientId} = image;
   const navigation = useNavigation();
   const {records} = useServices();
-  const {run} = useTask('Couldn’t save the hand');
+  const {run} = useTask('Couldn’t save the change');
+  const contributing = useRecord('client', clientId).data?.contributeEnabled;
   const remove = useRemove();
 
   async function deletePhoto() {
@@ -98,6 +101,16 @@ export const PhotoDetails = memo(function Details({
           }
         />
         <PhotoDate image={image} />
+        {contributing && (
+          <KeepOutToggle
+            value={image.keepOutOfPool}
+            onChange={keepOutOfPool =>
+              run(() =>
+                records.save({kind: 'image', id, fields: {keepOutOfPool}}),
+              )
+            }
+          />
+        )}
         <TurnPhotoButtons image={image} onReplaced={onReplaced} />
         {photos.length > 1 && (
           <IconRow
