@@ -281,6 +281,7 @@ test('a tracing on a photo that another device deletes is saved under Recovered'
   await page.context().setOffline(false);
   await expect(shown(page, /deleted on another device/)).toBeVisible();
   await button(page, 'Save').click();
+  await expect(shown(page, 'This photo is no longer here.')).toBeVisible();
   await button(page, 'Back').click();
   await expect(shown(page, /another device deleted/)).toBeVisible();
 });
