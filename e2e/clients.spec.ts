@@ -227,3 +227,29 @@ test('a quick-captured photo moves to the returning client, and the draft goes',
     (await account.rows('image')).map(({fields}) => fields.clientId),
   ).toEqual([asha, asha]);
 });
+
+test('a long list brings in more clients as it is scrolled, and keeps its place', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  for (let number = 0; number < 60; number++) {
+    await account.addClient({
+      name: `Client ${number}.`,
+      createdAt: `${1950 + number}-01-01T10:00:00Z`,
+    });
+  }
+  await openApp();
+  const oldest = page.getByRole('button', {name: 'Client 0.'});
+  await rows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(oldest).toBeInViewport({timeout: 200});
+  }).toPass({intervals: [0]});
+  await oldest.click();
+  await goBack(page);
+  await expect(oldest).toBeInViewport();
+
+  await field(page, 'Search').fill('client');
+  await expect(page.getByRole('button', {name: 'Client 59.'})).toBeInViewport();
+});

@@ -55,10 +55,10 @@ export function useProfile() {
 }
 
 /** The clients that match, by last visit. The last results stay until the next are ready. */
-export function useClientList(query: string) {
+export function useClientList(query: string, firstPage: number) {
   const {records} = useServices();
-  const [grown, setGrown] = useState({query, limit: PAGE});
-  const limit = grown.query === query ? grown.limit : PAGE;
+  const [grown, setGrown] = useState({query, limit: firstPage});
+  const limit = grown.query === query ? grown.limit : firstPage;
   const {data, error, isPending, isPlaceholderData, refetch} = useLocal<
     ClientSummary[]
   >(['clients', query, limit], () => records.search(query, limit), {

@@ -1,7 +1,16 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {
+  memo,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {isBlank} from '../../../rules/text';
 import {IconButton} from '../../components/Button';
+import {Page} from '../../components/Page';
 import {ErrorCard, Loading, StateCard} from '../../components/States';
 import {TextField} from '../../components/TextField';
 import {useClientList} from '../../context/records';
@@ -18,12 +27,69 @@ type Props = {
   empty: ReactElement;
 };
 
+const ABOVE_ROWS = 100;
+const SHORTEST_ROW = 90;
+
+type RowsProps = Pick<Props, 'onChoose'> & {
+  clients: ClientSummary[];
+  onNearEnd: RefObject<() => void>;
+  scroller: RefObject<FlatList<ClientSummary> | null>;
+};
+
+/** Apart from the search box, so that a keystroke redraws it only when the results change. */
+const ClientRows = memo(function Rows({
+  clients,
+  onChoose,
+  onNearEnd,
+  scroller,
+}: RowsProps) {
+  return (
+    <FlatList
+      ref={scroller}
+      data={clients}
+      // Rows are reused by position, which costs less than building new ones.
+      keyExtractor={(_, index) => String(index)}
+      renderItem={({item}) => <ClientRow client={item} onPress={onChoose} />}
+      onScroll={({
+        nativeEvent: {contentOffset, contentSize, layoutMeasurement},
+      }) => {
+        if (
+          contentOffset.y > 0 &&
+          contentSize.height - contentOffset.y < 3 * layoutMeasurement.height
+        ) {
+          onNearEnd.current();
+        }
+      }}
+      scrollEventThrottle={50}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.rows}
+    />
+  );
+});
+
 /** Clients by last visit, filtered as the practitioner types. */
 export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
   const palette = usePalette();
   const [query, setQuery] = useState('');
-  const list = useClientList(query);
-  const clear = () => setQuery('');
+  // A keystroke draws one screenful. More rows come only with scrolling.
+  const screenful =
+    Math.ceil((useWindowDimensions().height - ABOVE_ROWS) / SHORTEST_ROW) +
+    Number(Boolean(exceptId));
+  const list = useClientList(query, screenful);
+  const clients = useMemo(
+    () => list.clients.filter(({id}) => id !== exceptId),
+    [list.clients, exceptId],
+  );
+  const onNearEnd = useRef(list.loadMore);
+  onNearEnd.current = list.loadMore;
+  const scroller = useRef<FlatList<ClientSummary>>(null);
+  function search(text: string) {
+    scroller.current?.scrollToOffset({offset: 0, animated: false});
+    setQuery(text);
+  }
+  const clear = () => search('');
 
   function nothing() {
     if (list.error) {
@@ -56,7 +122,7 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
           icon="search"
           placeholder="Name or phone"
           value={query}
-          onChangeText={setQuery}
+          onChangeText={search}
           autoCapitalize="none"
           autoCorrect={false}
           autoComplete="off"
@@ -76,19 +142,13 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
         />
       </View>
       {children}
-      <FlatList
-        aria-busy={list.isBehind}
-        data={list.clients.filter(client => client.id !== exceptId)}
-        renderItem={({item}) => <ClientRow client={item} onPress={onChoose} />}
-        ListEmptyComponent={nothing()}
-        onEndReached={list.loadMore}
-        initialNumToRender={8}
-        maxToRenderPerBatch={6}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.rows}
-      />
+      <View aria-busy={list.isBehind} style={styles.fill}>
+        {clients.length > 0 ? (
+          <ClientRows {...{clients, onChoose, onNearEnd, scroller}} />
+        ) : (
+          <Page>{nothing()}</Page>
+        )}
+      </View>
     </View>
   );
 }
