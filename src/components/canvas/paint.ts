@@ -11,6 +11,7 @@ import type {
   SkCanvas,
   SkImage,
   SkPaint,
+  SkPath,
   SkPicture,
 } from '@shopify/react-native-skia';
 import {labelSizes} from '../../../rules/geometry';
@@ -60,17 +61,26 @@ function pen({color, width}: {color: string; width: number}) {
   return paint;
 }
 
-function paintStroke(canvas: SkCanvas, shape: CanvasShape & {kind: 'stroke'}) {
+type Stroke = CanvasShape & {kind: 'stroke'};
+
+// A stroke and its casing share their runs, and so one path. Each picture empties this.
+const paths = new Map<Stroke['runs'], SkPath | null>();
+
+function pathOf(runs: Stroke['runs']) {
   const commands: number[][] = [];
-  for (const run of shape.runs) {
+  for (const run of runs) {
     run.forEach(({x, y}, index) =>
       commands.push([index ? PathVerb.Line : PathVerb.Move, x, y]),
     );
   }
-  const path = Skia.Path.MakeFromCmds(commands);
+  return Skia.Path.MakeFromCmds(commands);
+}
+
+function paintStroke(canvas: SkCanvas, shape: Stroke) {
+  const path = paths.get(shape.runs) ?? pathOf(shape.runs);
+  paths.set(shape.runs, path);
   if (path) {
     canvas.drawPath(path, pen(shape));
-    path.dispose();
   }
 }
 
@@ -101,9 +111,12 @@ function paintShape(canvas: SkCanvas, shape: CanvasShape, fonts: Fonts) {
       );
     case 'plate': {
       const {box, text} = shape;
+      canvas.drawRRect(rounded(box, 6), inColor(shape.color));
+      if (text === '') {
+        return;
+      }
       const centre = centreOf(box);
       const width = textWidth(text, fonts);
-      canvas.drawRRect(rounded(box, 6), inColor(shape.color));
       canvas.save();
       canvas.translate(centre.x, centre.y + 0.355 * labelSizes.font);
       canvas.scale(Math.min(1, (box.width - 4) / width), 1);
@@ -148,6 +161,8 @@ export function record(painting: Painting): SkPicture {
   if (magnifier) {
     paintScene(magnifier, magnifier.box, magnifier.box.width / 2);
   }
+  paths.forEach(path => path?.dispose());
+  paths.clear();
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;

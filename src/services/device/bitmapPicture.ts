@@ -11,11 +11,14 @@ export const bitmapPicture = (bitmap: ImageBitmap, turn?: Turn): Picture => ({
   async saveJpeg(size, quality) {
     const source = turned(size, turn);
     // Several times quicker than scaling while drawing.
-    const scaled = await createImageBitmap(bitmap, {
-      resizeWidth: source.width,
-      resizeHeight: source.height,
-      resizeQuality: 'high',
-    });
+    const scaled =
+      source.width === bitmap.width
+        ? null
+        : await createImageBitmap(bitmap, {
+            resizeWidth: source.width,
+            resizeHeight: source.height,
+            resizeQuality: 'medium',
+          });
     const canvas = new OffscreenCanvas(size.width, size.height);
     // The pixels are read back at once, so the graphics card would only add a round trip.
     const context = canvas.getContext('2d', {
@@ -29,8 +32,8 @@ export const bitmapPicture = (bitmap: ImageBitmap, turn?: Turn): Picture => ({
     } else if (turn === 'mirror') {
       context.setTransform(-1, 0, 0, 1, size.width, 0);
     }
-    context.drawImage(scaled, 0, 0);
-    scaled.close();
+    context.drawImage(scaled ?? bitmap, 0, 0);
+    scaled?.close();
     const file = await canvas.convertToBlob({type: 'image/jpeg', quality});
     return {uri: URL.createObjectURL(file), bytes: file.size};
   },
