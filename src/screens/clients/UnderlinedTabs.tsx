@@ -42,5 +42,5 @@ export function UnderlinedTabs({state, navigation}: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: {borderBottomWidth: 1},
   row: {...column, flexDirection: 'row'},
-  tab: {flex: 1, justifyContent: 'center', borderBottomWidth: 3},
+  tab: {flex: 1, minHeight: 47, justifyContent: 'center', borderBottomWidth: 3},
 });
