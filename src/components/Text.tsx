@@ -1,5 +1,10 @@
-import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
-import {fontFamily, usePalette, type Palette} from '../theme';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
+import {fontFamily, themed, type Palette} from '../theme';
 
 export type Tone = Exclude<keyof Palette, 'dark'>;
 
@@ -18,13 +23,13 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const palette = usePalette();
+  const inks = useInks();
   return (
     <NativeText
       {...rest}
       style={[
         variants[variant],
-        {color: palette[tone]},
+        inks[tone],
         bold && styles.bold,
         center && styles.center,
         style,
@@ -45,6 +50,13 @@ export const FieldLabel = ({children}: {children: string}) => (
   <Text tone="secondary" style={styles.label}>
     {children}
   </Text>
+);
+
+const useInks = themed(
+  ({dark: _, ...colors}) =>
+    Object.fromEntries(
+      Object.entries(colors).map(([tone, color]) => [tone, {color}]),
+    ) as Record<Tone, TextStyle>,
 );
 
 // Line heights leave room for Devanagari and Tamil marks.

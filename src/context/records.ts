@@ -3,7 +3,7 @@ import {
   useQuery,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import type {Kind} from '../../rules/records';
 import type {PhotoSize} from '../types/photos';
 import type {ClientSummary} from '../types/records';
@@ -55,10 +55,10 @@ export function useProfile() {
 }
 
 /** The clients that match, by last visit. The last results stay until the next are ready. */
-export function useClientList(query: string, firstPage: number) {
+export function useClientList(firstPage: number) {
   const {records} = useServices();
-  const [grown, setGrown] = useState({query, limit: firstPage});
-  const limit = grown.query === query ? grown.limit : firstPage;
+  const [{query, grownTo}, setAsked] = useState({query: '', grownTo: 0});
+  const limit = Math.max(firstPage, grownTo);
   const {data, error, isPending, isPlaceholderData, refetch} = useLocal<
     ClientSummary[]
   >(['clients', query, limit], () => records.search(query, limit), {
@@ -69,6 +69,11 @@ export function useClientList(query: string, firstPage: number) {
     ({restoring, problem}) => restoring === 0 && problem === null,
   );
   return {
+    query,
+    search: useCallback(
+      (text: string) => setAsked({query: text, grownTo: 0}),
+      [],
+    ),
     clients,
     error,
     refetch,
@@ -77,7 +82,10 @@ export function useClientList(query: string, firstPage: number) {
     isPending: isPending || (firstPull && clients.length === 0),
     loadMore() {
       if (clients.length >= limit) {
-        setGrown({query, limit: limit + Math.max(PAGE, Math.ceil(limit / 2))});
+        setAsked({
+          query,
+          grownTo: limit + Math.max(PAGE, Math.ceil(limit / 2)),
+        });
       }
     },
   };

@@ -1,4 +1,5 @@
 import {
+  notifyManager,
   QueryClient,
   QueryClientProvider,
   useQuery,
@@ -19,6 +20,14 @@ export const useServices = () => useContext(ServicesContext)!;
 
 /** Queries under this key read the local database, and follow its every change. */
 export const LOCAL = 'local';
+
+// Answers that arrive together, such as a screenful of thumbnails, share one render.
+const answers: (() => void)[] = [];
+notifyManager.setScheduler(notify => {
+  if (answers.push(notify) === 1) {
+    setTimeout(() => answers.splice(0).forEach(each => each()));
+  }
+});
 
 const createQueryClient = () =>
   new QueryClient({

@@ -1,9 +1,9 @@
 import {createTheme, ThemeProvider} from '@rneui/themed';
 import {createContext, useContext, useMemo, type ReactNode} from 'react';
-import {Platform} from 'react-native';
-import {darkPalette, lightPalette} from './palette';
+import {Platform, StyleSheet} from 'react-native';
+import {darkPalette, lightPalette, type Palette} from './palette';
 
-export type {Palette} from './palette';
+export type {Palette};
 
 // Phones fall back to their own fonts for other scripts; browsers need telling.
 export const fontFamily = Platform.select({
@@ -33,6 +33,17 @@ export const column = {
 
 const PaletteContext = createContext(lightPalette);
 export const usePalette = () => useContext(PaletteContext);
+
+/** A hook for styles that are made once per palette. Lists draw these faster than inline colours. */
+export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
+  stylesFor: (palette: Palette) => Styles,
+) {
+  const light = StyleSheet.create(stylesFor(lightPalette));
+  const dark = StyleSheet.create(stylesFor(darkPalette));
+  return function useThemed() {
+    return usePalette().dark ? dark : light;
+  };
+}
 
 export function PaletteProvider({
   dark,

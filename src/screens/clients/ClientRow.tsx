@@ -1,51 +1,65 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {clientName} from '../../../rules/labels';
 import {Chip} from '../../components/States';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {sizes, usePalette} from '../../theme';
+import {sizes, themed} from '../../theme';
 import type {ClientSummary} from '../../types/records';
 import {localDayText} from '../../utils/dateText';
 import {Photo} from '../shared/Photo';
 import {SyncBadge} from '../shared/SyncBadge';
 
-type Props = {client: ClientSummary; onPress: (client: ClientSummary) => void};
+const GAP = 8;
+const THREE_LINES = 63;
 
-export const ClientRow = memo(function Row({client, onPress}: Props) {
-  const palette = usePalette();
+/** Every row is as tall as the next, so the list has none to measure. It includes the gap below. */
+export const rowHeight = (fontScale: number) =>
+  Math.ceil(Math.max(sizes.avatar, THREE_LINES * fontScale)) +
+  2 * (sizes.margin + 1) +
+  GAP;
+
+type Props = {
+  client: ClientSummary;
+  height: number;
+  onPress: (client: ClientSummary) => void;
+};
+
+export const ClientRow = memo(function Row({client, height, onPress}: Props) {
+  const styles = useStyles();
   const {isDraft, pendingSubmissions, phone} = client;
+  const name = (
+    <Text variant="title" numberOfLines={1} style={styles.name}>
+      {clientName(client)}
+    </Text>
+  );
   return (
-    <View
-      style={[
-        styles.card,
-        {backgroundColor: palette.card, borderColor: palette.border},
-      ]}>
-      <Touchable onPress={() => onPress(client)} style={styles.row}>
+    <>
+      <Touchable
+        onPress={() => onPress(client)}
+        style={[styles.card, {height: height - GAP}]}>
         <Photo
           storageKey={client.thumbnailKey}
           icon="person"
           style={styles.thumbnail}
         />
         <View style={styles.texts}>
-          <Text variant="title" numberOfLines={1}>
-            {clientName(client)}
-          </Text>
-          {phone ? <Text numberOfLines={1}>{phone}</Text> : null}
-          <Text variant="caption" tone="secondary">
-            Last visit {localDayText(client.lastVisitAt)}
-          </Text>
-          {(isDraft || pendingSubmissions > 0) && (
-            <View style={styles.chips}>
-              {isDraft && <Chip title="Details needed" />}
-              {pendingSubmissions > 0 && (
-                <Chip
-                  kind="primary"
-                  title={`${pendingSubmissions} new in inbox`}
-                />
-              )}
+          {pendingSubmissions > 0 ? (
+            <View style={styles.line}>
+              {name}
+              <Chip
+                kind="primary"
+                title={`${pendingSubmissions} new in inbox`}
+              />
             </View>
+          ) : (
+            name
           )}
+          {isDraft && <Chip title="Details needed" />}
+          {phone ? <Text numberOfLines={1}>{phone}</Text> : null}
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {`Last visit ${localDayText(client.lastVisitAt)}`}
+          </Text>
         </View>
       </Touchable>
       {client.syncState !== 'synced' && (
@@ -53,26 +67,37 @@ export const ClientRow = memo(function Row({client, onPress}: Props) {
           <SyncBadge kind="client" record={client} />
         </View>
       )}
-    </View>
+    </>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themed(palette => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 12,
+    marginBottom: GAP,
+    paddingHorizontal: sizes.margin,
     borderWidth: 1,
     borderRadius: sizes.rowRadius,
-  },
-  row: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    padding: sizes.margin,
+    backgroundColor: palette.card,
+    borderColor: palette.border,
   },
   thumbnail: {width: sizes.avatar, height: sizes.avatar},
   texts: {flex: 1},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 2},
-  badge: {paddingRight: sizes.margin},
-});
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  name: {flexShrink: 1},
+  badge: {
+    position: 'absolute',
+    right: 6,
+    top: 0,
+    bottom: GAP,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,22 +1,20 @@
 import {
   memo,
+  useCallback,
   useMemo,
   useRef,
-  useState,
   type ReactElement,
   type ReactNode,
   type RefObject,
 } from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {isBlank} from '../../../rules/text';
-import {IconButton} from '../../components/Button';
-import {Page} from '../../components/Page';
 import {ErrorCard, Loading, StateCard} from '../../components/States';
-import {TextField} from '../../components/TextField';
 import {useClientList} from '../../context/records';
-import {column, sizes, usePalette} from '../../theme';
+import {column, sizes} from '../../theme';
 import type {ClientSummary} from '../../types/records';
-import {ClientRow} from './ClientRow';
+import {ClientRow, rowHeight} from './ClientRow';
+import {SearchBox} from './SearchBox';
 
 type Props = {
   onChoose: (client: ClientSummary) => void;
@@ -28,10 +26,11 @@ type Props = {
 };
 
 const ABOVE_ROWS = 100;
-const SHORTEST_ROW = 90;
 
 type RowsProps = Pick<Props, 'onChoose'> & {
   clients: ClientSummary[];
+  height: number;
+  instead: ReactElement | null;
   onNearEnd: RefObject<() => void>;
   scroller: RefObject<FlatList<ClientSummary> | null>;
 };
@@ -39,6 +38,8 @@ type RowsProps = Pick<Props, 'onChoose'> & {
 /** Apart from the search box, so that a keystroke redraws it only when the results change. */
 const ClientRows = memo(function Rows({
   clients,
+  height,
+  instead,
   onChoose,
   onNearEnd,
   scroller,
@@ -49,7 +50,15 @@ const ClientRows = memo(function Rows({
       data={clients}
       // Rows are reused by position, which costs less than building new ones.
       keyExtractor={(_, index) => String(index)}
-      renderItem={({item}) => <ClientRow client={item} onPress={onChoose} />}
+      renderItem={({item}) => (
+        <ClientRow client={item} height={height} onPress={onChoose} />
+      )}
+      getItemLayout={(_, index) => ({
+        index,
+        length: height,
+        offset: sizes.margin + index * height,
+      })}
+      ListEmptyComponent={instead}
       onScroll={({
         nativeEvent: {contentOffset, contentSize, layoutMeasurement},
       }) => {
@@ -71,13 +80,13 @@ const ClientRows = memo(function Rows({
 
 /** Clients by last visit, filtered as the practitioner types. */
 export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
-  const palette = usePalette();
-  const [query, setQuery] = useState('');
+  const window = useWindowDimensions();
+  const height = rowHeight(window.fontScale);
   // A keystroke draws one screenful. More rows come only with scrolling.
   const screenful =
-    Math.ceil((useWindowDimensions().height - ABOVE_ROWS) / SHORTEST_ROW) +
+    Math.ceil((window.height - ABOVE_ROWS) / height) +
     Number(Boolean(exceptId));
-  const list = useClientList(query, screenful);
+  const {query, search: ask, ...list} = useClientList(screenful);
   const clients = useMemo(
     () => list.clients.filter(({id}) => id !== exceptId),
     [list.clients, exceptId],
@@ -85,11 +94,13 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
   const onNearEnd = useRef(list.loadMore);
   onNearEnd.current = list.loadMore;
   const scroller = useRef<FlatList<ClientSummary>>(null);
-  function search(text: string) {
-    scroller.current?.scrollToOffset({offset: 0, animated: false});
-    setQuery(text);
-  }
-  const clear = () => search('');
+  const search = useCallback(
+    (text: string) => {
+      scroller.current?.scrollToOffset({offset: 0, animated: false});
+      ask(text);
+    },
+    [ask],
+  );
 
   function nothing() {
     if (list.error) {
@@ -104,50 +115,20 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
       <StateCard
         icon="search-off"
         message="No client has that name or number."
-        action={{title: 'Show all clients', onPress: clear}}
+        action={{title: 'Show all clients', onPress: () => search('')}}
       />
     );
   }
 
   return (
     <View style={styles.fill}>
-      <View
-        style={[
-          styles.bar,
-          {backgroundColor: palette.card, borderColor: palette.border},
-        ]}>
-        <TextField
-          hideLabel
-          label="Search"
-          icon="search"
-          placeholder="Name or phone"
-          value={query}
-          onChangeText={search}
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="off"
-          enterKeyHint="search"
-          containerStyle={styles.search}
-          accessory={
-            query !== '' && (
-              <IconButton
-                icon="close"
-                label="Clear"
-                tone="secondary"
-                size={20}
-                onPress={clear}
-              />
-            )
-          }
-        />
-      </View>
+      <SearchBox query={query} onChange={search} />
       {children}
       <View aria-busy={list.isBehind} style={styles.fill}>
-        {clients.length > 0 ? (
-          <ClientRows {...{clients, onChoose, onNearEnd, scroller}} />
-        ) : (
-          <Page>{nothing()}</Page>
-        )}
+        <ClientRows
+          {...{clients, height, onChoose, onNearEnd, scroller}}
+          instead={clients.length > 0 ? null : nothing()}
+        />
       </View>
     </View>
   );
@@ -155,8 +136,6 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  bar: {borderBottomWidth: 1},
-  search: {...column, paddingHorizontal: sizes.margin, paddingVertical: 8},
   // The foot stays clear of the FAB and the home bar.
-  rows: {...column, padding: sizes.margin, paddingBottom: 96, gap: 8},
+  rows: {...column, padding: sizes.margin, paddingBottom: 96},
 });

@@ -58,12 +58,12 @@ export function EventEditScreen({route, navigation}: Props) {
   const {clientId, eventId: editedId, age} = route.params;
   const [eventId] = useState(() => editedId ?? newId());
   const clientQuery = useRecord('client', clientId);
-  const eventQuery = useRecord('event', eventId);
+  const eventQuery = useRecord('event', editedId);
   const store = useTypingStore<EventTyping>(
     `event:${editedId ?? `new:${clientId}:${age ?? ''}`}`,
   );
   const client = useLastKnown(clientQuery.data);
-  const event = useLastKnown(editedId ? eventQuery.data : null);
+  const event = useLastKnown(eventQuery.data);
   const deleted = !clientQuery.data || Boolean(event && !eventQuery.data);
   if (!client) {
     return <Unavailable query={clientQuery} what="client" />;

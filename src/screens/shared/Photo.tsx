@@ -1,20 +1,15 @@
 import {useState, type ReactNode} from 'react';
-import {
-  Image,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon, type IconName} from '../../components/Icon';
+import {Picture} from '../../components/Picture';
 import {usePhotoUri} from '../../context/records';
-import {sizes, usePalette} from '../../theme';
+import {sizes, themed} from '../../theme';
 
 type Props = {
   storageKey: string | null;
   /** A file to show instead, for a photo that is not saved yet. */
   uri?: string;
-  /** Shown while there is no picture. */
+  /** Shown where there is no photo. */
   icon?: IconName;
   /** Left out where the control around the photo carries the name. */
   label?: string;
@@ -33,7 +28,7 @@ export function Photo({
   style,
   children,
 }: Props) {
-  const palette = usePalette();
+  const styles = useStyles();
   const stored = usePhotoUri(storageKey, 'thumb');
   const [broken, setBroken] = useState<string>();
   const uri = unsaved ?? stored.data;
@@ -43,34 +38,31 @@ export function Photo({
       {...(label
         ? {accessible: true, role: 'img', 'aria-label': label}
         : {'aria-hidden': true})}
-      style={[styles.box, {backgroundColor: palette.primaryTint}, style]}>
+      style={[styles.box, style]}>
       {uri && !missing ? (
         <>
-          <Image
-            source={{uri}}
-            resizeMode={resizeMode}
-            onError={() => setBroken(uri)}
-            style={styles.image}
-          />
+          <Picture uri={uri} fit={resizeMode} onError={() => setBroken(uri)} />
           {children}
         </>
       ) : (
-        <Icon
-          name={missing ? 'image-not-supported' : icon}
-          size={28}
-          tone="primaryText"
-        />
+        (missing || !storageKey) && (
+          <Icon
+            name={missing ? 'image-not-supported' : icon}
+            size={28}
+            tone="primaryText"
+          />
+        )
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(palette => ({
   box: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: sizes.rowRadius,
+    backgroundColor: palette.primaryTint,
   },
-  image: {position: 'absolute', width: '100%', height: '100%'},
-});
+}));
