@@ -14,7 +14,7 @@ jest.mock('@shopify/react-native-skia', () => ({}));
 jest.mock('../../src/services/device/microphone', () => ({
   microphone: {isBlocked: async () => false},
 }));
-jest.mock('../../src/components/canvas/paint', () => ({}));
+jest.mock('../../src/components/canvas/Surface', () => ({}));
 jest.mock('../../src/components/canvas/assets', () => ({
   useFonts: () => undefined,
   useDecodedPhoto: () => undefined,

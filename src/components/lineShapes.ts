@@ -18,6 +18,9 @@ export type Shape =
   | {kind: 'disc'; at: At; radius: number; color: string}
   | {kind: 'plate'; box: Box; color: string; text: string; textColor: string};
 
+/** Marks are drawn this far past the frame, so that a short pan finds them there. */
+export const overscan = 48;
+
 /** A stroke with a dark edge, which shows on any skin. */
 export const cased = (runs: At[][], color: string, width: number): Shape[] => [
   {kind: 'stroke', runs, color: photoColors.casing, width: width * 1.4 + 1},
@@ -43,7 +46,7 @@ export function lineShapes(
     const at = toView(viewport, tick.at);
     const across = squareTo(tick.direction);
     const half = labelSizes.tick * (crowded && tick.age % 5 !== 0 ? 0.7 : 1);
-    return isWithin(at, viewport.frame, half)
+    return isWithin(at, viewport.frame, overscan)
       ? [[moved(at, across, -half), moved(at, across, half)]]
       : [];
   });

@@ -1,16 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
-import {SkiaPictureView, type SkPicture} from '@shopify/react-native-skia';
-import {memo, useEffect, useMemo, useRef, type ReactNode} from 'react';
-import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
+import type {ReactNode} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import type {Size} from '../../../rules/geometry';
 import {photoColors} from '../../theme/lines';
 import {messageOf} from '../../utils/problem';
 import {Loading, Notice} from '../States';
 import {useDecodedPhoto, useFonts} from './assets';
-import {record} from './paint';
-import type {Magnifier, Painting} from './paint';
-import type {CanvasShape} from './shapes';
+import {Surface, type Content} from './Surface';
 import {useCanvasGestures} from './useCanvasGestures';
 import type {Touches} from './useCanvasGestures';
 import type {ViewportControls} from './useViewport';
@@ -25,44 +22,20 @@ export type CanvasPhoto = Size & {
 };
 
 type Props = Touches &
+  Content &
   Pick<ViewportControls, 'viewport' | 'setFrame'> & {
     photo: CanvasPhoto;
-    shapes: CanvasShape[];
-    magnifier?: Magnifier;
     contrast?: boolean;
     /** Controls laid over the photo. */
     children?: ReactNode;
   };
-
-const Surface = memo(function Painted(painting: Painting) {
-  const picture = useMemo(() => record(painting), [painting]);
-  const view = useRef<
-    SkiaPictureView & {setPicture?: (picture: SkPicture) => void}
-  >(null);
-  useEffect(() => {
-    view.current?.setPicture?.(picture);
-    return () => picture.dispose();
-  }, [picture]);
-  // Resizing makes a new surface and uploads the photo again, so it is
-  // as tall as it can ever need to be, and its parent cuts it off.
-  const {height} = useWindowDimensions();
-  const {width} = painting.viewport.frame;
-  // In browsers a picture given as a prop is drawn twice, and one given by `setPicture` once.
-  return (
-    <SkiaPictureView
-      ref={view}
-      picture={Platform.OS === 'web' ? undefined : picture}
-      style={{width, height}}
-    />
-  );
-});
 
 /** A photo to zoom and pan, with shapes drawn over it at the screen's own scale. */
 export function PhotoCanvas({
   photo,
   viewport,
   setFrame,
-  shapes,
+  shapesFor,
   magnifier,
   contrast = false,
   children,
@@ -92,7 +65,7 @@ export function PhotoCanvas({
           style={styles.touchArea}>
           {ready && shown && (
             <Surface
-              {...{image, fonts, viewport, shapes, magnifier, contrast}}
+              {...{image, fonts, viewport, shapesFor, magnifier, contrast}}
               width={photo.width}
               height={photo.height}
             />

@@ -1,6 +1,5 @@
 import glyphs from '@react-native-vector-icons/material-icons/glyphmaps/MaterialIcons.json';
 import {
-  ClipOp,
   PaintStyle,
   PathVerb,
   Skia,
@@ -9,32 +8,20 @@ import {
 } from '@shopify/react-native-skia';
 import type {
   SkCanvas,
-  SkImage,
   SkPaint,
   SkPath,
   SkPicture,
 } from '@shopify/react-native-skia';
 import {labelSizes} from '../../../rules/geometry';
-import type {Box, Size, Viewport} from '../../../rules/geometry';
+import type {Box, Viewport} from '../../../rules/geometry';
 import {photoColors} from '../../theme/lines';
-import {centreOf} from '../lineShapes';
+import {centreOf, overscan} from '../lineShapes';
 import {iconSize} from './assets';
 import type {Fonts} from './assets';
-import {paintPhoto} from './paintPhoto';
 import type {CanvasShape} from './shapes';
 
-/** One view of the photo with what is drawn on it. */
-export type Scene = {viewport: Viewport; shapes: CanvasShape[]};
-/** A second view, shown in a circle. */
-export type Magnifier = Scene & {box: Box};
-
-export type Painting = Scene &
-  Size & {
-    image: SkImage;
-    fonts: Fonts;
-    contrast: boolean;
-    magnifier?: Magnifier;
-  };
+/** Shapes, recorded as they lie in one viewport. */
+export type Drawing = {picture: SkPicture; viewport: Viewport};
 
 function newPaint(color: string, style: PaintStyle) {
   const paint = Skia.Paint();
@@ -84,7 +71,11 @@ function paintStroke(canvas: SkCanvas, shape: Stroke) {
   }
 }
 
-const rounded = (rect: Box, radius: number) => ({rect, rx: radius, ry: radius});
+export const rounded = (rect: Box, radius: number) => ({
+  rect,
+  rx: radius,
+  ry: radius,
+});
 
 const textWidths = new Map<string, number>();
 
@@ -140,30 +131,30 @@ function paintShape(canvas: SkCanvas, shape: CanvasShape, fonts: Fonts) {
   }
 }
 
-/** The caller disposes of the picture. */
-export function record(painting: Painting): SkPicture {
-  const {image, fonts, contrast, magnifier, viewport} = painting;
+export function recorded(bounds: Box, paint: (canvas: SkCanvas) => void) {
   const recorder = Skia.PictureRecorder();
-  const frame = {x: 0, y: 0, ...viewport.frame};
-  const canvas = recorder.beginRecording(frame);
-
-  function paintScene(scene: Scene, box: Box, radius: number) {
-    canvas.save();
-    canvas.clipRRect(rounded(box, radius), ClipOp.Intersect, true);
-    canvas.drawPaint(inColor(photoColors.ground));
-    canvas.translate(box.x, box.y);
-    paintPhoto(canvas, image, painting, scene.viewport, contrast);
-    scene.shapes.forEach(shape => paintShape(canvas, shape, fonts));
-    canvas.restore();
-  }
-
-  paintScene(painting, frame, 0);
-  if (magnifier) {
-    paintScene(magnifier, magnifier.box, magnifier.box.width / 2);
-  }
-  paths.forEach(path => path?.dispose());
-  paths.clear();
+  paint(recorder.beginRecording(bounds));
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;
+}
+
+/** The caller disposes of the picture. */
+export function recordShapes(
+  shapes: CanvasShape[],
+  viewport: Viewport,
+  fonts: Fonts,
+): Drawing {
+  const bounds = {
+    x: -overscan,
+    y: -overscan,
+    width: viewport.frame.width + 2 * overscan,
+    height: viewport.frame.height + 2 * overscan,
+  };
+  const picture = recorded(bounds, canvas =>
+    shapes.forEach(shape => paintShape(canvas, shape, fonts)),
+  );
+  paths.forEach(path => path?.dispose());
+  paths.clear();
+  return {picture, viewport};
 }

@@ -9,6 +9,7 @@ import {
   toView,
 } from '../../../rules/geometry';
 import type {
+  Box,
   Label,
   LabelOptions,
   Path,
@@ -21,7 +22,13 @@ import type {LifeMoment} from '../../../rules/moments';
 import {eventLooks} from '../../theme/eventLooks';
 import {photoColors} from '../../theme/lines';
 import type {IconName} from '../Icon';
-import {cased, centreOf, labelShapes, lineShapes} from '../lineShapes';
+import {
+  cased,
+  centreOf,
+  labelShapes,
+  lineShapes,
+  overscan,
+} from '../lineShapes';
 import type {Shape} from '../lineShapes';
 
 type At = Point<'view'>;
@@ -70,7 +77,7 @@ function spotShapes(
   viewport: Viewport,
 ): Shape[] {
   const spot = toView(viewport, at);
-  return isWithin(spot, viewport.frame)
+  return isWithin(spot, viewport.frame, overscan)
     ? [
         {kind: 'disc', at: spot, radius: 4.25, color: photoColors.light},
         {kind: 'disc', at: spot, radius: 3, color: colorOf(moment)},
@@ -124,7 +131,7 @@ export const handleShapes = (
 ): CanvasShape[] =>
   points.flatMap((each, index) => {
     const at = toView(viewport, each);
-    if (!isWithin(at, viewport.frame, 12)) {
+    if (!isWithin(at, viewport.frame, overscan)) {
       return [];
     }
     return index === selected
@@ -145,13 +152,15 @@ export function widthShapes(path: Path, viewport: Viewport): CanvasShape[] {
     : [];
 }
 
+export type Magnifier = {box: Box; viewport: Viewport; shapes: CanvasShape[]};
+
 /** A magnified view of a dragged point, in the corner that the finger leaves free. */
 export function magnifierAt(
   centre: Point<'pixel'>,
   path: Path,
   color: string,
   viewport: Viewport,
-) {
+): Magnifier {
   const side = 124;
   const finger = toView(viewport, centre);
   const inTheWay = finger.x < side + 50 && finger.y < side + 90;

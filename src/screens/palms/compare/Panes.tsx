@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {palmView, sameScaleFor, type Pair} from '../../../../rules/compare';
 import {fromView, point, traceOf, wholePhoto} from '../../../../rules/geometry';
@@ -9,7 +9,6 @@ import {
   Tools,
   underTools,
 } from '../../../components/canvas/CanvasControls';
-
 import {PhotoCanvas} from '../../../components/canvas/PhotoCanvas';
 import {drawTraces} from '../../../components/canvas/shapes';
 import {useViewport} from '../../../components/canvas/useViewport';
@@ -68,15 +67,15 @@ function Pane({
     (matched ? palmView(photo, lines, frame) : wholePhoto(photo, frame));
   const viewport =
     opening && link.viewport ? follow(opening, link.viewport, sheet) : null;
-  const shapes = viewport
-    ? drawTraces(traces, viewport, {
-        covered: [underTools(viewport.frame, 2)],
-      }).shapes
-    : [];
+  const shapesFor = useCallback(
+    (view: Viewport) =>
+      drawTraces(traces, view, {covered: [underTools(view.frame, 2)]}).shapes,
+    [traces],
+  );
   return (
     <PhotoCanvas
       {...link}
-      {...{viewport, shapes, contrast}}
+      {...{viewport, shapesFor, contrast}}
       photo={canvasPhoto}
     />
   );

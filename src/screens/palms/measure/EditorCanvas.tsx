@@ -1,11 +1,11 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {
   lengthPct,
   lengthText,
   pathOf,
   traceOf,
 } from '../../../../rules/geometry';
-import type {Point} from '../../../../rules/geometry';
+import type {Point, Viewport} from '../../../../rules/geometry';
 import {fieldsOf, type LineDraft} from '../../../../rules/lineDraft';
 import {
   Caption,
@@ -68,7 +68,10 @@ export function EditorCanvas({
     () => [traceOf(fieldsOf(settled), image)],
     [settled, image],
   );
-  const width = pathOf(draft.reference, image);
+  const width = useMemo(
+    () => pathOf(draft.reference, image),
+    [draft.reference, image],
+  );
   const length =
     trace.path.length > 0
       ? lengthText(lengthPct(draft.points, draft.reference, image))
@@ -106,23 +109,25 @@ export function EditorCanvas({
     }
   }
 
-  const shapes = viewport
-    ? [
-        ...others.flatMap(other => lineShapes(other, viewport, 1.25)),
-        ...(step === 'ages' ? [] : widthShapes(width, viewport)),
-        ...drawTraces([trace], viewport, {
-          covered: [
-            underTools(viewport.frame, 2),
-            underCaption(length),
-            underHint(viewport.frame),
-          ],
-          named: false,
-        }).shapes,
-        ...(step === 'ages' && draft.points.length > 1
-          ? []
-          : handleShapes(edited, viewport, step === 'line' ? selected : null)),
-      ]
-    : [];
+  const handles = step !== 'ages' || draft.points.length < 2;
+  const shapesFor = useCallback(
+    (view: Viewport) => [
+      ...others.flatMap(other => lineShapes(other, view, 1.25)),
+      ...(step === 'ages' ? [] : widthShapes(width, view)),
+      ...drawTraces([trace], view, {
+        covered: [
+          underTools(view.frame, 2),
+          underCaption(length),
+          underHint(view.frame),
+        ],
+        named: false,
+      }).shapes,
+      ...(handles
+        ? handleShapes(edited, view, step === 'line' ? selected : null)
+        : []),
+    ],
+    [others, step, width, trace, length, handles, edited, selected],
+  );
   const color =
     step === 'width' ? photoColors.light : lineColors[draft.lineType];
   const magnifier =
@@ -133,7 +138,7 @@ export function EditorCanvas({
   return (
     <PhotoCanvas
       {...controls}
-      {...{photo, shapes, magnifier, contrast, grab, onTap}}>
+      {...{photo, shapesFor, magnifier, contrast, grab, onTap}}>
       {viewport && (
         <MarkerTargets traces={markers} photo={image} viewport={viewport} />
       )}

@@ -3,9 +3,7 @@ import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import isEqual from 'fast-deep-equal';
 import {pathOf, traceOf} from '../../../../rules/geometry';
 import {partWith} from '../../../components/canvas/CanvasControls';
-
 import {sizes, usePalette} from '../../../theme';
-
 import {ConflictNotice} from '../../shared/ConflictNotice';
 import {CanvasLayout} from '../CanvasLayout';
 import type {Palm} from '../usePalm';

@@ -1,8 +1,8 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {ageOn, ageText} from '../../../../rules/ages';
 import {dayOf} from '../../../../rules/dates';
 import {pointAt, toView} from '../../../../rules/geometry';
-import type {Box, Point} from '../../../../rules/geometry';
+import type {Box, Point, Viewport} from '../../../../rules/geometry';
 import {eventTitle} from '../../../../rules/labels';
 import {
   Caption,
@@ -61,25 +61,26 @@ export function ViewerCanvas({
   // Events would crowd every line, so one line carries them: the one being read, else the first.
   const carrier =
     found?.trace ?? traces.find(trace => trace.moments.length > 0);
-  const drawn = useMemo(() => {
-    const thinned = traces.map(trace =>
-      trace === carrier
-        ? trace
-        : {
-            ...trace,
-            moments: trace.moments.filter(
-              ({moment}) => moment.id === highlightId,
-            ),
-          },
-    );
-    return (
-      viewport &&
-      drawTraces(thinned, viewport, {
+  const draw = useCallback(
+    (view: Viewport) => {
+      const thinned = traces.map(trace =>
+        trace === carrier
+          ? trace
+          : {
+              ...trace,
+              moments: trace.moments.filter(
+                ({moment}) => moment.id === highlightId,
+              ),
+            },
+      );
+      return drawTraces(thinned, view, {
         highlightId,
-        covered: [underTools(viewport.frame, 3), underCaption(caption)],
-      })
-    );
-  }, [traces, carrier, viewport, highlightId, caption]);
+        covered: [underTools(view.frame, 3), underCaption(caption)],
+      });
+    },
+    [traces, carrier, highlightId, caption],
+  );
+  const shapesFor = useCallback((view: Viewport) => draw(view).shapes, [draw]);
 
   function grab(start: Point<'view'>) {
     const trace = viewport && timedLineAt(traces, viewport, start);
@@ -91,10 +92,9 @@ export function ViewerCanvas({
   return (
     <PhotoCanvas
       {...controls}
-      {...{photo, contrast, grab}}
-      shapes={drawn?.shapes ?? []}
+      {...{photo, contrast, grab, shapesFor}}
       onTap={at =>
-        drawn && viewport && onRead(readTap(traces, drawn.labels, viewport, at))
+        viewport && onRead(readTap(traces, draw(viewport).labels, viewport, at))
       }>
       {viewport && (
         <MarkerTargets traces={traces} photo={image} viewport={viewport} />
