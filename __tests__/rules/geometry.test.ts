@@ -194,6 +194,22 @@ describe('pins', () => {
     ]);
   });
 
+  test('are back on the ends when the points beyond them are removed', () =>
+    holds(anyPoints, anyPoints, anySize, (points, [first, last], size) => {
+      const ends = [
+        {fraction: 0, age: 21},
+        {fraction: 1, age: 60},
+      ];
+      const short = g.pathOf(points, size);
+      const long = g.pathOf([first, ...points, last], size);
+      const inside = g.pinsKeptInPlace({...scale, pins: ends}, short, long);
+      fc.pre(g.distance(short.points[0], short.points.at(-1)) > 0);
+      assert.deepEqual(
+        g.pinsKeptInPlace({...scale, pins: inside}, long, short),
+        ends,
+      );
+    }));
+
   test('a new pin must fit between its neighbours', () => {
     assert.equal(g.pinProblem(scale, {fraction: 0.4, age: 30}), null);
     assert.equal(g.pinProblem(scale, {fraction: 1, age: 60}), null);

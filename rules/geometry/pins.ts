@@ -71,7 +71,10 @@ export function pinsKeptInPlace(
     }
     const place = pointAt(before, pin.fraction);
     const {fraction} = nearestOn(after, place, pin.fraction);
-    // Rounding must not take a pin off an end, where it has another meaning.
-    return Math.abs(fraction - pin.fraction) < 1e-9 ? pin : {...pin, fraction};
+    // Rounding must not keep a pin off an end, where it has another meaning.
+    const exact = [0, 1, pin.fraction].find(
+      each => Math.abs(fraction - each) < 1e-9,
+    );
+    return {...pin, fraction: exact ?? fraction};
   });
 }
