@@ -20,6 +20,37 @@ const wholeFiles = async () => [
   photos.heic(),
 ];
 
+function box(type: string, ...contents: Buffer[]) {
+  const whole = Buffer.concat([Buffer.from(`size${type}`), ...contents]);
+  whole.writeUInt32BE(whole.length);
+  return whole;
+}
+
+/** The structure of a HEIC without its pixels. Profiles hold their names in UTF-16. */
+const heicWithProfileNamed = (name: string) =>
+  Buffer.concat([
+    box('ftyp', Buffer.from('heic')),
+    box(
+      'meta',
+      Buffer.alloc(4),
+      box('iloc', Buffer.alloc(8)),
+      box('iinf', Buffer.alloc(6)),
+      box(
+        'iprp',
+        box(
+          'ipco',
+          box('hvcC'),
+          box('ispe', Buffer.from('000000000000012c00000190', 'hex')),
+          box(
+            'colr',
+            Buffer.from('prof'),
+            Buffer.from(name, 'utf16le').swap16(),
+          ),
+        ),
+      ),
+    ),
+  ]);
+
 describe('judging a file', () => {
   test('reads the format and the stored size of every kind', async () => {
     const kinds = {
@@ -90,6 +121,14 @@ describe('judging a file', () => {
     assert.equal(inspectPhoto(heic), photoRefusals.pixels);
   });
 
+  test('knows Display P3 in a HEIC by each maker’s name for it', () => {
+    const isP3 = (name: string) =>
+      inspectPhoto(heicWithProfileNamed(name)).displayP3;
+    assert.equal(isP3('Display P3'), true);
+    assert.equal(isP3('DCI-P3 D65 Gamut with sRGB Transfer'), true);
+    assert.equal(isP3('sRGB IEC61966-2.1'), false);
+  });
+
   test('answers for any corruption without throwing', async () => {
     const changes = fc.array(fc.tuple(fc.nat(900), fc.nat(255)), {
       minLength: 1,
@@ -153,6 +192,31 @@ for (const zone of [
         await photos.jpeg({clock: '2024:01:01 00:30:00'}),
       );
       assert.match(takenAt, /^2024-01-01T00:30:00[+-]/);
+    });
+
+    test('keeps the day when the time beside it is odd or blank', async () => {
+      for (const [clock, kept] of [
+        ['2023:03:14 24:08:19', '2023-03-14T00:08:19'],
+        ['2023:03:14 10:15', '2023-03-14T10:15:00'],
+        ['2023:03:14   :  :  ', '2023-03-14T12:00:00'],
+      ]) {
+        const {takenAt} = dateOf(await photos.jpeg({clock}));
+        assert.equal(takenAt.slice(0, 19), kept, clock);
+      }
+    });
+
+    test('takes the time of scanning when the original is marked unknown', async () => {
+      for (const unknown of ['0000:00:00 00:00:00', '    :  :     :  :  ']) {
+        const file = await sharp(await photos.jpeg())
+          .withExif({
+            IFD2: {
+              DateTimeOriginal: unknown,
+              DateTimeDigitized: '2021:06:30 23:45:00',
+            },
+          })
+          .toBuffer();
+        assert.equal(dayOf(dateOf(file).takenAt), '2021-06-30', unknown);
+      }
     });
 
     test('falls back to the name when the camera clock is unset or wrong', async () => {

@@ -42,7 +42,10 @@ function parse(tiff: Uint8Array): Exif {
   readDirectory(long(4));
   value(tags.exifDirectory, at => readDirectory(long(at)));
   return {
-    clock: text(tags.original, 19) ?? text(tags.digitized, 19),
+    // An unknown time is written as blanks or zeros.
+    clock: [text(tags.original, 19), text(tags.digitized, 19)].find(
+      (clock = '') => /^[12]\d{3}/.test(clock),
+    ),
     offset: text(tags.offsetOriginal, 6) ?? text(tags.offset, 6),
   };
 }

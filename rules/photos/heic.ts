@@ -73,11 +73,14 @@ function exifItemId(iinf: Uint8Array) {
   return entry && viewOf(entry.body).getUint16(4);
 }
 
-/** By the code for its primaries, or by the name in its ICC profile, which may be UTF-16. */
+/**
+ * By the code for its primaries, or by the name in its ICC profile, which may be UTF-16:
+ * Apple's is "Display P3" and Samsung's starts "DCI-P3".
+ */
 const isDisplayP3 = ({type, body}: Box) =>
   type === 'colr' &&
   (textAt(body, 0, 6) === 'nclx\0\x0c' ||
-    textAt(body, 0, 1024).replaceAll('\0', '').includes(' P3'));
+    /[ -]P3/.test(textAt(body, 0, 1024).replaceAll('\0', '')));
 
 /** Decoders fill the missing tiles of a cut-off HEIC with green, so every item is located. */
 export const readHeic: ContainerReader = bytes => {

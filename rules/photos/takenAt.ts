@@ -4,7 +4,7 @@ import type {Exif} from './exif';
 
 export type TakenAt = {takenAt: string; dateGuessed: boolean};
 
-const exifClock = /^(\d{4})\D(\d\d)\D(\d\d)\D(\d\d)\D(\d\d)\D(\d\d)/;
+const exifClock = /^(\d{4})\D(\d\d)\D(\d\d)(?:\D(\d\d)\D(\d\d)(?:\D(\d\d))?)?/;
 const utcOffset = /^[+-](0\d|1[0-4]):[0-5]\d$/;
 /** 20230314, 2023-03-14, 20230314_101522123, "2023-03-14 at 10.15.22 PM". */
 const dateInName =
@@ -23,10 +23,13 @@ function moment(clock: string, offset: string | undefined) {
 }
 
 function fromExif({clock = '', offset}: Exif) {
-  const [, year, month, day, ...time] = exifClock.exec(clock) ?? [];
+  const [, year, month, day, hour = '12', minute = '00', second = '00'] =
+    exifClock.exec(clock) ?? [];
+  // Some Android cameras write the day's first hour as 24.
+  const time = `${hour === '24' ? '00' : hour}:${minute}:${second}`;
   // A camera whose clock was never set counts from 1970.
   return Number(year) > 1970
-    ? moment(`${year}-${month}-${day}T${time.join(':')}`, offset)
+    ? moment(`${year}-${month}-${day}T${time}`, offset)
     : undefined;
 }
 
