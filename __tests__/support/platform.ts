@@ -75,7 +75,7 @@ export const newDisk = (database = new Sqlite(':memory:')) => ({
   settings: new Map<string, string | null>(),
   full: false,
 });
-export type Disk = ReturnType<typeof newDisk>;
+type Disk = ReturnType<typeof newDisk>;
 
 const FOLDER = 'file:///photos/';
 export const photoNames = (disk: Disk) =>

@@ -74,7 +74,7 @@ export function placeAt(path: Path, fraction: number): Place {
   };
 }
 
-export type Nearest = {
+type Nearest = {
   at: Pixel;
   fraction: number;
   away: number;

@@ -46,7 +46,7 @@ const readers: Record<PhotoFormat, ContainerReader> = {
 };
 
 /** The format by the first 12 bytes. Names and content types are often wrong. */
-export function formatOf(bytes: Uint8Array): PhotoFormat | null {
+function formatOf(bytes: Uint8Array): PhotoFormat | null {
   const start = textAt(bytes, 0, 12);
   if (start.startsWith('\xff\xd8\xff')) {
     return 'jpeg';
