@@ -12,7 +12,10 @@ import {press, startApp} from './support';
 // Skia is native code. What it paints is checked in the browser tests.
 jest.mock('@shopify/react-native-skia', () => ({}));
 jest.mock('../../src/services/device/microphone', () => ({
-  microphone: {isBlocked: async () => false},
+  microphone: {
+    isBlocked: async () => false,
+    record: async () => ({cancel() {}}),
+  },
 }));
 jest.mock('../../src/components/canvas/Surface', () => ({}));
 jest.mock('../../src/components/canvas/assets', () => ({
@@ -198,6 +201,51 @@ describe('Palm Image Viewer', () => {
         'A fork at the end',
       ),
     );
+  });
+
+  test('a contributing client’s photo can be kept out of the pool, and put back', async () => {
+    const {app, clientId, imageId} = await withPhoto();
+    await app.setOnline(true);
+    await app.sync.flush();
+    const keepOut = 'Keep out of the pool';
+    const expectShared = count =>
+      waitFor(async () =>
+        expect(await app.backend.request({url: '/me'})).toMatchObject({
+          contributionCount: count,
+        }),
+      );
+    app.show(PalmViewerScreen, {imageId});
+    await screen.findByText('Delete photo');
+    expect(screen.queryByText(keepOut)).toBeNull();
+
+    await app.backend.request({
+      method: 'PUT',
+      url: `/clients/${clientId}/contribute`,
+      data: {enabled: true},
+    });
+    await app.sync.flush();
+    await expectShared(1);
+    await press(keepOut, 'switch');
+    await screen.findByRole('switch', {name: keepOut, checked: true});
+    await expectShared(0);
+    await press(keepOut, 'switch');
+    await expectShared(1);
+  });
+
+  test('leaving during dictation asks first', async () => {
+    const {app, imageId} = await withPhoto();
+    await app.setOnline(true);
+    const view = app.show(PalmViewerScreen, {imageId});
+    await press(/^Dictate/);
+    await screen.findByText(/^Recording/);
+    act(() => view.navigation.goBack());
+    await press('Keep editing');
+    expect(view.hasLeft()).toBe(false);
+    screen.getByText(/^Recording/);
+
+    act(() => view.navigation.goBack());
+    await press('Discard');
+    await waitFor(() => expect(view.hasLeft()).toBe(true));
   });
 });
 

@@ -89,6 +89,18 @@ test('Settings checks the default scale, and saves twice without a conflict', as
   }
 });
 
+/** Sync goes on meanwhile, so the next request may be another one. */
+function failNextDeletion({backend}) {
+  const {request} = backend;
+  backend.request = async options => {
+    if (options.method !== 'DELETE') {
+      return request(options);
+    }
+    backend.request = request;
+    throw new Error('storage is down');
+  };
+}
+
 test('a failed account deletion can be tried again', async () => {
   const app = await startApp();
   app.show(DeleteAccountScreen);
@@ -96,13 +108,30 @@ test('a failed account deletion can be tried again', async () => {
     await screen.findByRole('button', {name: 'Delete account'}),
   ).toBeDisabled();
   await type('Type DELETE to confirm', 'DELETE');
-  jest
-    .spyOn(app.backend, 'request')
-    .mockRejectedValueOnce(new Error('storage is down'));
+  failNextDeletion(app);
   await press('Delete account');
   await screen.findByText(/The deletion did not finish/);
   await press('Try again');
   await waitFor(() =>
     expect(app.account.session.getState().status).toBe('signedOut'),
   );
+});
+
+test('after a failed deletion is given up, deleting from another device wipes this one', async () => {
+  const app = await startApp();
+  const clientId = await app.addClient({name: 'Asha'});
+  const view = app.show(DeleteAccountScreen);
+  await type('Type DELETE to confirm', 'DELETE');
+  failNextDeletion(app);
+  await press('Delete account');
+  await screen.findByText(/The deletion did not finish/);
+  await press('Cancel');
+  await waitFor(() => expect(view.hasLeft()).toBe(true));
+
+  await (await startApp({email: app.email})).account.erase();
+  await app.sync.now();
+  await waitFor(() =>
+    expect(app.account.session.getState().status).toBe('signedOut'),
+  );
+  expect(await app.records.get('client', clientId)).toBeNull();
 });

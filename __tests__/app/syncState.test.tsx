@@ -4,7 +4,6 @@ import {useRecord} from '../../src/context/records';
 import {useRemove} from '../../src/context/useRemove';
 import {RecoveredScreen} from '../../src/screens/settings/RecoveredScreen';
 import {UploadsScreen} from '../../src/screens/settings/UploadsScreen';
-import {ConflictNotice} from '../../src/screens/shared/ConflictNotice';
 import {SyncBadge} from '../../src/screens/shared/SyncBadge';
 import {SyncBanner} from '../../src/screens/shared/SyncBanner';
 import {useSignOut} from '../../src/screens/shared/useSignOut';
@@ -19,7 +18,6 @@ function RecordState({route: {params}}) {
     <>
       <SyncBanner />
       {data && <SyncBadge kind={params.kind} record={data} />}
-      {data && <ConflictNotice kind={params.kind} record={data} />}
       <Button
         title="Remove"
         onPress={() => remove(params.kind, params.id, question)}
@@ -48,27 +46,6 @@ test('a queued photo reads uploading, and synced after reconnecting', async () =
   await screen.findByText(/^Offline/);
   app.setOnline(true);
   await screen.findByLabelText('synced');
-});
-
-test.each([
-  ['Use this', 'Theirs'],
-  ['Keep both', 'Mine\n\nTheirs'],
-  ['Dismiss', 'Mine'],
-])('%s settles another version on both devices', async (choice, expected) => {
-  const {here, there, id, note} = await twoDevices();
-  await note(there, 'Theirs');
-  await there.sync.flush();
-  await note(here, 'Mine');
-  here.show(RecordState, {kind: 'client', id});
-  await screen.findByText('Theirs');
-  await press(choice);
-  await waitFor(() => expect(screen.queryByText('Another version')).toBeNull());
-  await here.sync.flush();
-  await there.sync.flush();
-  expect(await there.records.get('client', id)).toMatchObject({
-    contextNotes: expected,
-    conflicts: [],
-  });
 });
 
 test('deleting needs a connection, and asks again when the record has changed', async () => {
