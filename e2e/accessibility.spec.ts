@@ -1,5 +1,6 @@
 import {drawPalm, palmWidth, tracedPoints} from '../demo/drawnPalm';
 import {audit} from './support/audit';
+import {addIntakeLink} from './support/seed';
 import {button, expect, field, radio, test} from './support/test';
 
 const longName =
@@ -59,11 +60,7 @@ async function awkwardRecord(product, account) {
   });
   await account.call('PUT', `/clients/${clientId}/contribute`, {enabled: true});
 
-  const link = await account.call('POST', '/intake-links', {
-    clientId,
-    expiresInHours: 24,
-    maxImages: 6,
-  });
+  const link = await addIntakeLink(account, clientId, 6);
   const upload = new FormData();
   upload.set('hand', 'left');
   upload.set('file', new Blob([photo]), 'hand.jpg');

@@ -33,7 +33,7 @@ const pins = page => page.getByRole('button', {name: /^Pinned age/});
 test('Cheiro puts 35 and 56 on the crossings of the traced lines', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
   const lines = {
     Head: places([0.8, 0.5], [0.5, 0.55], [0.2, 0.68]),
@@ -43,8 +43,7 @@ test('Cheiro puts 35 and 56 on the crossings of the traced lines', async ({
   const clientId = await account.addClient();
   const photo = await creasedPhoto(portrait, ...Object.values(lines));
   const imageId = await account.addImage({clientId}, photo);
-  await openApp();
-  await openCanvas(page, `palm/${imageId}`);
+  await openPalm(imageId);
   for (const [type, points] of Object.entries(lines)) {
     await button(page, 'Measure').click();
     await radio(page, 'Line').click();
@@ -82,7 +81,7 @@ test('Cheiro puts 35 and 56 on the crossings of the traced lines', async ({
 test('pins are set, dragged and removed, and never dropped silently', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
   const clientId = await account.addClient();
   await account.addEvent({
@@ -92,8 +91,7 @@ test('pins are set, dragged and removed, and never dropped silently', async ({
     ageAtEvent: 28,
   });
   const imageId = await addPalm(account, {clientId}, timed);
-  await openApp();
-  await openCanvas(page, `palm/${imageId}`);
+  await openPalm(imageId);
   await button(page, 'Edit life line').click();
   await radio(page, 'Ages').click();
 
@@ -192,7 +190,7 @@ test('own scales and last time’s scale are offered, and survive a restart', as
 test('events sit on the line, and sliding reads the age, year and nearby events', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
   const clientId = await account.addClient({birthDate: '1980-03-10'});
   const add = (title, date, more = {}) =>
@@ -203,8 +201,7 @@ test('events sit on the line, and sliding reads the age, year and nearby events'
   await add('Family house', '1970-06-01');
   const across = {points: places([0.2, 0.1], [0.8, 0.1]), lineType: 'heart'};
   const imageId = await addPalm(account, {clientId}, timed, across);
-  await openApp();
-  await openCanvas(page, `palm/${imageId}`);
+  await openPalm(imageId);
   for (const name of [
     'Wedding, age 25, 25% along the life line',
     'New firm, age 39–40, 40% along the life line',

@@ -1,4 +1,5 @@
 import {jpeg} from '../__tests__/support/photos';
+import {chooseFiles} from './support/chooseFiles';
 import {
   button,
   expect,
@@ -125,11 +126,7 @@ test('a record keeps its face photo, rough age and dominant hand through restart
   await openApp();
   await button(page, 'New client').click();
   await page.getByRole('button', {name: 'Add face photo'}).click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Library').click();
-  await (
-    await chooser
-  ).setFiles({name: 'face.jpg', mimeType: 'image/jpeg', buffer: await jpeg()});
+  await chooseFiles(page, 'Library', {'face.jpg': await jpeg()});
   await expect(shown(page, 'Change face photo')).toBeVisible();
   await field(page, 'Name').fill('Ravi');
   await field(page, 'Or about how old').fill('about 45');
@@ -175,12 +172,11 @@ test('a shared phone number points to the other record without blocking', async 
 test('an unknown hand is sorted with one tap', async ({
   page,
   account,
-  openApp,
+  openRecord,
 }) => {
   const clientId = await account.addClient({name: 'Asha'});
   await account.addImage({clientId}, await jpeg());
-  await openApp();
-  await openClient(page, 'Asha');
+  await openRecord('Asha');
   await page.getByRole('tab', {name: 'Images'}).click();
   await button(page, 'Right').click();
   await expect(button(page, /^Right hand/)).toBeVisible();
@@ -192,7 +188,7 @@ test('an unknown hand is sorted with one tap', async ({
 test('a quick-captured photo moves to the returning client, and the draft goes', async ({
   page,
   account,
-  openApp,
+  openRecord,
 }) => {
   const asha = await account.addClient({name: 'Asha'});
   const draft = await account.addClient();
@@ -208,8 +204,7 @@ test('a quick-captured photo moves to the returning client, and the draft goes',
       {x: 0.5, y: 0.5},
     ],
   });
-  await openApp();
-  await openClient(page, 'Untitled');
+  await openRecord('Untitled');
   await button(page, /^Left hand/).click();
   await page.getByRole('button', {name: 'Move to another client'}).click();
   await openClient(page, 'Asha');

@@ -1,13 +1,6 @@
 import {jpeg} from '../__tests__/support/photos';
-import {
-  button,
-  expect,
-  goBack,
-  openClient,
-  radio,
-  shown,
-  test,
-} from './support/test';
+import {addFace} from './support/seed';
+import {button, expect, goBack, radio, shown, test} from './support/test';
 
 const tiles = page => button(page, /hand, \d+ lines? ·/);
 const openTab = (page, name) => page.getByRole('tab', {name}).click();
@@ -20,9 +13,7 @@ async function clientWithThreePalms(account) {
     name: 'Asha Rao',
     phone: '9876543210',
   });
-  const face = new FormData();
-  face.set('file', new Blob([photo]), 'face.jpg');
-  await account.call('PUT', `/clients/${clientId}/face`, face);
+  await addFace(account, clientId);
   const reference = [
     {x: 0.3, y: 0.5},
     {x: 0.7, y: 0.5},
@@ -63,12 +54,11 @@ const expectPool = (page, count) =>
 test('check 9: a second account sees three nameless palms, then none', async ({
   page,
   account,
-  openApp,
+  openRecord,
   otherDevice,
 }) => {
   await clientWithThreePalms(account);
-  await openApp();
-  await openClient(page, 'Asha Rao');
+  await openRecord('Asha Rao');
   await button(page, 'Edit').click();
   await expect(toggle(page)).not.toBeChecked();
   await toggle(page).click();
@@ -99,11 +89,10 @@ test('check 9: a second account sees three nameless palms, then none', async ({
 test('a photo can be kept out, and Settings counts and withdraws the rest', async ({
   page,
   account,
-  openApp,
+  openRecord,
 }) => {
   await clientWithThreePalms(account);
-  await openApp();
-  await openClient(page, 'Asha Rao');
+  await openRecord('Asha Rao');
   await button(page, 'Edit').click();
   await toggle(page).click();
   await page.getByRole('checkbox', {name: /^Left hand/}).click();

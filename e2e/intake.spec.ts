@@ -1,4 +1,5 @@
 import {firstHalf, heic, jpeg, pdf} from '../__tests__/support/photos';
+import {addIntakeLink} from './support/seed';
 import {
   button,
   expect,
@@ -25,7 +26,6 @@ async function clientsBrowser(browser, watch, url) {
 }
 
 async function createLink(page, maxImages, displayName = 'Pandit Sharma') {
-  await openClient(page, 'Asha');
   await button(page, 'Send intake link').click();
   await field(page, 'Display name').fill(displayName);
   await field(page, 'Maximum images').fill(String(maxImages));
@@ -38,10 +38,10 @@ test('check 7: the third upload to a link for two is refused, and the inbox show
   browser,
   watch,
   account,
-  openApp,
+  openRecord,
 }) => {
   await account.addClient({name: 'Asha'});
-  await openApp();
+  await openRecord('Asha');
   const displayName = '<img src=x onerror=alert(1)>';
   const client = await clientsBrowser(
     browser,
@@ -88,10 +88,10 @@ test('check 8: a revoked link shows that it has expired', async ({
   browser,
   watch,
   account,
-  openApp,
+  openRecord,
 }) => {
   await account.addClient({name: 'Asha'});
-  await openApp();
+  await openRecord('Asha');
   const url = await createLink(page, 6);
   await button(page, 'Revoke').click();
   await button(page, 'Revoke link').click();
@@ -106,11 +106,7 @@ test('bad files and a lost reply use no slot and stop no other photo', async ({
   account,
 }) => {
   const clientId = await account.addClient();
-  const {url} = await account.call('POST', '/intake-links', {
-    clientId,
-    expiresInHours: 24,
-    maxImages: 2,
-  });
+  const {url} = await addIntakeLink(account, clientId, 2);
   const reply = await page.goto(url);
   expect((await reply.body()).length).toBeLessThan(50_000);
   const photo = await jpeg();

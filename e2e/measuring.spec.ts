@@ -38,11 +38,10 @@ const labelsOf = elements =>
 test('check 5: markers 0 to 80 stand evenly on a saved 2-point line', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
   const imageId = await addPalm(account, {}, {points: upright});
-  await openApp();
-  await openCanvas(page, `palm/${imageId}`);
+  await openPalm(imageId);
   await button(page, 'Edit life line').click();
   await toggle(page, 'Age timeline').click();
   await field(page, 'Maximum age').fill('80');
@@ -66,11 +65,10 @@ test('check 5: markers 0 to 80 stand evenly on a saved 2-point line', async ({
 test('check 6: interval 30 with maximum age 25 blocks Save and shows an error', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
   const imageId = await addPalm(account, {}, {points: upright});
-  await openApp();
-  await openCanvas(page, `palm/${imageId}`);
+  await openPalm(imageId);
   await button(page, 'Edit life line').click();
   await toggle(page, 'Age timeline').click();
   await field(page, 'Maximum age').fill('25');
@@ -94,7 +92,7 @@ for (const size of [
   test(`a length is within 0.5% of pixel arithmetic on ${size.width} × ${size.height}`, async ({
     page,
     account,
-    openApp,
+    openPalm,
     product,
   }) => {
     const width = places([0.2, 0.55], [0.8, 0.45]);
@@ -104,8 +102,7 @@ for (const size of [
       {clientId},
       await creasedPhoto(size, line),
     );
-    await openApp();
-    await openCanvas(page, `palm/${imageId}`);
+    await openPalm(imageId);
     await button(page, 'Measure').click();
     await expect(shown(page, /^1 of 2/)).toBeVisible();
     await tapPhoto(page, size, [...width, line[0]]);
@@ -133,15 +130,14 @@ for (const size of [
 test('points are dragged, inserted and removed, with undo and redo', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
   const imageId = await addPalm(
     account,
     {},
     {points: places([0.25, 0.3], [0.75, 0.3])},
   );
-  await openApp();
-  await openCanvas(page, `palm/${imageId}`);
+  await openPalm(imageId);
   await button(page, 'Edit life line').click();
   const length = async () =>
     parseFloat(await shown(page, /% of palm width$/).innerText());
@@ -172,15 +168,14 @@ test('points are dragged, inserted and removed, with undo and redo', async ({
 test('the line stays on its crease through wheel, pinch and pan', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
   const imageId = await addPalm(
     account,
     {},
     {points: upright, timelineEnabled: true, interval: 25},
   );
-  await openApp();
-  await openCanvas(page, `palm/${imageId}`);
+  await openPalm(imageId);
   let span = 0;
   async function expectOnCrease(growth: number) {
     const [middle, next] = [
@@ -269,11 +264,10 @@ test('canvases give back their WebGL contexts', async ({
 test('a tracing on a photo that another device deletes is saved under Recovered', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
   const imageId = await addPalm(account, {}, {points: upright});
-  await openApp();
-  await openCanvas(page, `palm/${imageId}`);
+  await openPalm(imageId);
   await button(page, 'Edit life line').click();
   await toggle(page, 'Age timeline').click();
   await account.call('DELETE', `/images/${imageId}`);

@@ -6,9 +6,9 @@ import {
   button,
   expect,
   field,
-  openClient,
   shown,
   test as base,
+  timeZones,
 } from './support/test';
 
 const {photoSize, quadrantsOf, upright} = photos;
@@ -16,10 +16,9 @@ const {photoSize, quadrantsOf, upright} = photos;
 /** A client's record, open in the app, and the server's copies of its photos. */
 const test = base.extend({
   record: [
-    async ({page, product, account, openApp}, provide) => {
+    async ({page, product, account, openRecord}, provide) => {
       await account.addClient({name: 'Asha Rao'});
-      await openApp();
-      await openClient(page, 'Asha Rao');
+      await openRecord('Asha Rao');
       const file = async (key: string) => {
         const reply = await page.request.get(`${product.url}/files/${key}`, {
           headers: {authorization: account.authorization},
@@ -193,11 +192,7 @@ test('a photo is rotated and mirrored offline, and keeps its date', async ({
   ]);
 });
 
-for (const timezoneId of [
-  'Asia/Kolkata',
-  'America/Los_Angeles',
-  'Pacific/Kiritimati',
-]) {
+for (const timezoneId of timeZones) {
   test.describe(`in ${timezoneId}`, () => {
     test.use({timezoneId});
 

@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
 import {jpeg} from '../__tests__/support/photos';
+import {chooseFiles} from './support/chooseFiles';
+import {addFace} from './support/seed';
 import {
   button,
   expect,
@@ -43,20 +45,15 @@ const loadedPhotos = (page: Page) =>
 test('check 10: an image and an event saved offline survive a cold start, then sync', async ({
   page,
   account,
-  openApp,
+  openRecord,
   otherDevice,
 }) => {
   await account.addClient({name: 'Asha'});
-  await openApp();
-  await openClient(page, 'Asha');
+  await openRecord('Asha');
   await goOffline(page);
 
   await button(page, 'Add palm image').first().click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Library').click();
-  await (
-    await chooser
-  ).setFiles({name: 'palm.jpg', mimeType: 'image/jpeg', buffer: await jpeg()});
+  await chooseFiles(page, 'Library', {'palm.jpg': await jpeg()});
   await expect(shown(page, 'uploading')).toBeVisible();
   await addEvent(page, 'Wedding');
 
@@ -121,13 +118,7 @@ test('a new browser restores everything, is usable meanwhile, and resumes after 
       contextNotes: 'x'.repeat(100_000),
     });
   }
-  const face = new FormData();
-  face.set('file', new Blob([await jpeg()]), 'face.jpg');
-  await account.call(
-    'PUT',
-    `/clients/${await account.addClient({name: 'Latest'})}/face`,
-    face,
-  );
+  await addFace(account, await account.addClient({name: 'Latest'}));
 
   const context = page.context();
   await context.route(/after=[1-9]/, () => {});
@@ -187,11 +178,10 @@ test('three offline events sync after the sign-in is refused and renewed', async
   product,
   email,
   account,
-  openApp,
+  openRecord,
 }) => {
   await account.addClient({name: 'Asha'});
-  await openApp();
-  await openClient(page, 'Asha');
+  await openRecord('Asha');
   await goOffline(page);
   for (const title of ['One', 'Two', 'Three']) {
     await addEvent(page, title);

@@ -1,5 +1,6 @@
 import {boxOf, canvases, openCanvas} from './support/canvas';
 import {addPalm, colorAt, places} from './support/palms';
+import {morningOf} from './support/seed';
 import {
   button,
   expect,
@@ -10,14 +11,13 @@ import {
   test,
 } from './support/test';
 
-const on = (day: string) => `${day}T10:00:00+05:30`;
 const line = (top: number) => ({
   points: places([0.5, top], [0.5, 0.8]),
   timelineEnabled: true,
 });
 
 /** Three visits, with an event before, between and after them. */
-async function addRecord(account) {
+async function addThreeVisits(account) {
   const clientId = await account.addClient({
     name: 'Asha Rao',
     birthDate: '1990-01-01',
@@ -26,10 +26,14 @@ async function addRecord(account) {
   await event('Graduated', '2012-05-01');
   const wedding = await event('Wedding', '2020-05-01');
   await event('Moved', '2025-05-01');
-  await addPalm(account, {clientId, takenAt: on('2018-01-10')}, line(0.425));
+  await addPalm(
+    account,
+    {clientId, takenAt: morningOf('2018-01-10')},
+    line(0.425),
+  );
   await addPalm(account, {
     clientId,
-    takenAt: on('2021-01-10'),
+    takenAt: morningOf('2021-01-10'),
     hand: 'left',
     reference: null,
   });
@@ -37,7 +41,7 @@ async function addRecord(account) {
   const reference = places([0.1, 0.9], [0.9, 0.9]);
   const now = await addPalm(
     account,
-    {clientId, takenAt: on('2023-01-10'), reference},
+    {clientId, takenAt: morningOf('2023-01-10'), reference},
     line(0.14),
   );
   return {clientId, now, wedding};
@@ -46,11 +50,10 @@ async function addRecord(account) {
 test('the viewer lists the events around its photo and steps through that hand', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
-  const {now} = await addRecord(account);
-  await openApp();
-  await openCanvas(page, `palm/${now}`);
+  const {now} = await addThreeVisits(account);
+  await openPalm(now);
   const group = name => page.getByRole('group', {name}).getByRole('button');
   await expect(group('Just before')).toContainText(['Graduated', 'Wedding']);
   await expect(group('Just after')).toContainText(['Moved']);
@@ -67,7 +70,7 @@ test('an event given to the viewer is highlighted and read out', async ({
   account,
   openApp,
 }) => {
-  const {now, wedding} = await addRecord(account);
+  const {now, wedding} = await addThreeVisits(account);
   await openApp();
   await openCanvas(page, `palm/${now}?eventId=${wedding}`);
   await expect(button(page, 'Edit event')).toBeVisible();
@@ -79,15 +82,14 @@ test('an event given to the viewer is highlighted and read out', async ({
 test('notes, hand and a guessed date are edited in place, and nothing typed is lost', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
   const imageId = await addPalm(account, {
-    takenAt: on('2024-06-01'),
+    takenAt: morningOf('2024-06-01'),
     dateGuessed: true,
   });
   const saved = async () => (await account.rows('image'))[0];
-  await openApp();
-  await openCanvas(page, `palm/${imageId}`);
+  await openPalm(imageId);
   await expect(shown(page, '1 Jun 2024 (guessed)')).toBeVisible();
   await radio(page, 'Left').click();
   await page.getByRole('button', {name: /Date guessed/}).click();
@@ -107,7 +109,7 @@ test('notes, hand and a guessed date are edited in place, and nothing typed is l
     fields: {
       notes: 'An island at 35',
       hand: 'left',
-      takenAt: on('2019-12-31'),
+      takenAt: morningOf('2019-12-31'),
       dateGuessed: false,
     },
     conflicts: [],
@@ -117,11 +119,10 @@ test('notes, hand and a guessed date are edited in place, and nothing typed is l
 test('lines and the photo are deleted after a question', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
   const imageId = await addPalm(account, {}, line(0.2));
-  await openApp();
-  await openCanvas(page, `palm/${imageId}`);
+  await openPalm(imageId);
   await button(page, 'Delete life line').click();
   await button(page, 'Delete').click();
   await expect(shown(page, 'No lines measured yet.')).toBeVisible();
@@ -134,11 +135,10 @@ test('lines and the photo are deleted after a question', async ({
 test('Compare shows then and now at one scale, with linked zoom, lengths and events', async ({
   page,
   account,
-  openApp,
+  openPalm,
 }) => {
-  const {now} = await addRecord(account);
-  await openApp();
-  await openCanvas(page, `palm/${now}`);
+  const {now} = await addThreeVisits(account);
+  await openPalm(now);
   await button(page, 'Compare').click();
   await expect(canvases(page)).toHaveCount(2);
   await expect(radio(page, 'Then and now')).toBeChecked();
@@ -184,4 +184,25 @@ test('Compare shows then and now at one scale, with linked zoom, lengths and eve
   await expect(canvases(page).last()).toHaveAccessibleName(
     'Right hand, 10 Jan 2018',
   );
+});
+
+test('a browser without WebGL says what to turn on, and the way back stays', async ({
+  page,
+  account,
+  openRecord,
+}) => {
+  const clientId = await account.addClient({name: 'Asha'});
+  await addPalm(account, {clientId});
+  await page.addInitScript(`
+    const getContext = HTMLCanvasElement.prototype.getContext;
+    HTMLCanvasElement.prototype.getContext = function (kind, ...rest) {
+      return kind.startsWith('webgl') ? null : getContext.call(this, kind, ...rest);
+    };`);
+  await openRecord('Asha');
+  await button(page, /^Right hand/).click();
+  await expect(
+    shown(page, /needs WebGL\. Turn on hardware acceleration/),
+  ).toBeVisible();
+  await goBack(page);
+  await expect(button(page, 'Add event')).toBeVisible();
 });

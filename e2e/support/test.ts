@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {openAccount, type Account} from '../../scripts/support/account';
 import {signIn} from '../../scripts/support/browser';
 import {startProduct, type Product} from '../../scripts/support/product';
+import {openCanvas} from './canvas';
 
 type Fixtures = {
   /** The real server, on a folder of this test's own. */
@@ -12,6 +13,10 @@ type Fixtures = {
   account: Account;
   /** Signs in on the test's page. Call it after seeding. */
   openApp: () => Promise<void>;
+  /** Signs in and opens the record of the client with this name. */
+  openRecord: (name: string) => Promise<void>;
+  /** Signs in and opens a photo in the viewer. */
+  openPalm: (imageId: string) => Promise<void>;
   /** Another device, signed in to this account or another. */
   otherDevice: (email?: string) => Promise<Page>;
   /** Fails the test on a script error, or a request to any other origin, in a page given to it. */
@@ -51,6 +56,16 @@ export const test = base.extend<Fixtures>({
   },
   openApp: ({page, product, email}, provide) =>
     provide(() => signIn(page, product, email)),
+  openRecord: ({page, openApp}, provide) =>
+    provide(async name => {
+      await openApp();
+      await openClient(page, name);
+    }),
+  openPalm: ({page, openApp}, provide) =>
+    provide(async imageId => {
+      await openApp();
+      await openCanvas(page, `palm/${imageId}`);
+    }),
   otherDevice: async ({browser, product, email, watch}, provide) => {
     const pages: Page[] = [];
     await provide(async (as = email) => {
@@ -65,6 +80,13 @@ export const test = base.extend<Fixtures>({
 });
 
 export {expect};
+
+/** India, and zones far to either side of it, where a day is easily lost or gained. */
+export const timeZones = [
+  'Asia/Kolkata',
+  'America/Los_Angeles',
+  'Pacific/Kiritimati',
+];
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
