@@ -1,6 +1,6 @@
 import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {limits} from '../../../rules/limits';
-import {bitmapPicture} from './bitmapPicture';
+import {videoPicture} from './canvasPicture';
 import type {CameraSettings, ViewfinderProps} from './photo.types';
 
 /** Torch control is newer than TypeScript's declarations. */
@@ -68,8 +68,7 @@ export function Viewfinder({ref, active, torch, onState}: ViewfinderProps) {
   }, [torchTrack, torch]);
 
   useImperativeHandle(ref, () => ({
-    takePicture: async () =>
-      bitmapPicture(await createImageBitmap(video.current!)),
+    takePicture: async () => videoPicture(video.current!),
   }));
 
   return <video ref={video} aria-hidden muted playsInline style={fill} />;

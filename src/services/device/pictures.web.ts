@@ -1,5 +1,5 @@
 import type {PhotoFacts} from '../../../rules/photos';
-import {bitmapPicture} from './bitmapPicture';
+import {bitmapPicture} from './canvasPicture';
 import type {Pictures} from './photo.types';
 
 /** Only Safari decodes HEIC itself. The decoder is 2 MB, so it loads on first use. */
