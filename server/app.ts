@@ -1,5 +1,4 @@
 import Fastify from 'fastify';
-import {serializerCompiler} from 'fastify-type-provider-zod';
 import type {z} from 'zod';
 import {limits} from '../rules/limits';
 import type {Config} from './config';
@@ -61,7 +60,12 @@ export async function buildApp(
   app.setValidatorCompiler<z.ZodType>(({schema}) => data => ({
     value: parseOrRefuse(schema, data),
   }));
-  app.setSerializerCompiler(serializerCompiler);
+  // Parsing drops whatever the schema does not name.
+  app.setSerializerCompiler<z.ZodType>(
+    ({schema}) =>
+      data =>
+        JSON.stringify(schema.parse(data)),
+  );
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw notFound();

@@ -20,6 +20,8 @@ export function openSqlite(file: string): Engine {
   sqlite.pragma('secure_delete = ON');
   sqlite.pragma('wal_autocheckpoint = 4000');
   sqlite.pragma('temp_store = MEMORY');
+  // The system caches the file too, so more than 4 MB here buys no speed.
+  sqlite.pragma('cache_size = -4000');
 
   // Kysely prepares every query anew, which costs more than running it.
   const statements = new Map<string, Sqlite.Statement>();

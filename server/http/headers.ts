@@ -21,12 +21,20 @@ const contentPolicy = {
   frameAncestors: ["'none'"],
 };
 
-// Fastify's plugin for helmet would build this anew for each request.
-const secure = helmet({
+const strictTransportSecurity = {includeSubDomains: false};
+
+// Fastify's plugin for helmet would build these anew for each request.
+const forPages = helmet({
   contentSecurityPolicy: {useDefaults: false, directives: contentPolicy},
-  strictTransportSecurity: {includeSubDomains: false},
+  strictTransportSecurity,
   xFrameOptions: {action: 'deny'},
 });
+
+/** A browser cannot open as a page what needs a bearer token, and a page's headers would outweigh most replies. */
+const forSignedIn = [
+  helmet.strictTransportSecurity(strictTransportSecurity),
+  helmet.xContentTypeOptions(),
+];
 
 export const addSecurityHeaders: onRequestHookHandler = (
   request,
@@ -35,5 +43,9 @@ export const addSecurityHeaders: onRequestHookHandler = (
 ) => {
   // Records and photos belong in the app's own storage, which signing out wipes.
   reply.header('cache-control', 'no-store');
-  secure(request.raw, reply.raw, () => done());
+  const isPage = request.is404 || request.routeOptions.config.access;
+  for (const add of isPage ? [forPages] : forSignedIn) {
+    add(request.raw, reply.raw, () => {});
+  }
+  done();
 };
