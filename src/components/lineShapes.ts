@@ -27,7 +27,7 @@ export const cased = (runs: At[][], color: string, width: number): Shape[] => [
   {kind: 'stroke', runs, color, width},
 ];
 
-export const dot = (at: At, radius: number, color: string): Shape[] => [
+const dot = (at: At, radius: number, color: string): Shape[] => [
   {kind: 'disc', at, radius: radius + 1.25, color: photoColors.dark},
   {kind: 'disc', at, radius, color},
 ];

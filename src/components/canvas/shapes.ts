@@ -39,7 +39,7 @@ export type CanvasShape =
   | {kind: 'ring'; at: At; radius: number; width: number; color: string}
   | {kind: 'icon'; at: At; name: IconName};
 
-export const ring = (at: At, radius: number, color: string): CanvasShape[] => [
+const ring = (at: At, radius: number, color: string): CanvasShape[] => [
   {kind: 'ring', at, radius, width: 4.5, color: photoColors.casing},
   {kind: 'ring', at, radius, width: 2, color},
 ];

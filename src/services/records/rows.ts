@@ -141,7 +141,7 @@ export async function putRecords(sql: Sql, before: Held[], after: Known[]) {
 }
 
 /** Works out again what the records of these operations show. */
-export async function refresh(sql: Sql, operations: Operation[]) {
+async function refresh(sql: Sql, operations: Operation[]) {
   const keys = operations.map(keyOf);
   for (const operation of operations) {
     const replaced = replacedBy(operation);
