@@ -12,6 +12,7 @@ import {SyncBadge} from '../shared/SyncBadge';
 
 const GAP = 8;
 const THREE_LINES = 63;
+const WIDEST_BADGE = 76;
 
 /** Every row is as tall as the next, so the list has none to measure. It includes the gap below. */
 export const rowHeight = (fontScale: number) =>
@@ -21,13 +22,18 @@ export const rowHeight = (fontScale: number) =>
 
 type Props = {
   client: ClientSummary;
-  height: number;
+  fontScale: number;
   onPress: (client: ClientSummary) => void;
 };
 
-export const ClientRow = memo(function Row({client, height, onPress}: Props) {
+export const ClientRow = memo(function Row({
+  client,
+  fontScale,
+  onPress,
+}: Props) {
   const styles = useStyles();
   const {isDraft, pendingSubmissions, phone} = client;
+  const badged = client.syncState !== 'synced';
   const name = (
     <Text variant="title" numberOfLines={1} style={styles.name}>
       {clientName(client)}
@@ -37,7 +43,7 @@ export const ClientRow = memo(function Row({client, height, onPress}: Props) {
     <>
       <Touchable
         onPress={() => onPress(client)}
-        style={[styles.card, {height: height - GAP}]}>
+        style={[styles.card, {height: rowHeight(fontScale) - GAP}]}>
         <Photo
           storageKey={client.thumbnailKey}
           icon="person"
@@ -56,13 +62,19 @@ export const ClientRow = memo(function Row({client, height, onPress}: Props) {
             name
           )}
           {isDraft && <Chip title="Details needed" />}
-          {phone ? <Text numberOfLines={1}>{phone}</Text> : null}
+          {phone ? (
+            <Text
+              numberOfLines={1}
+              style={badged && {marginRight: WIDEST_BADGE * fontScale}}>
+              {phone}
+            </Text>
+          ) : null}
           <Text variant="caption" tone="secondary" numberOfLines={1}>
             {`Last visit ${localDayText(client.lastVisitAt)}`}
           </Text>
         </View>
       </Touchable>
-      {client.syncState !== 'synced' && (
+      {badged && (
         <View style={styles.badge}>
           <SyncBadge kind="client" record={client} />
         </View>

@@ -29,7 +29,7 @@ const ABOVE_ROWS = 100;
 
 type RowsProps = Pick<Props, 'onChoose'> & {
   clients: ClientSummary[];
-  height: number;
+  fontScale: number;
   instead: ReactElement | null;
   onNearEnd: RefObject<() => void>;
   scroller: RefObject<FlatList<ClientSummary> | null>;
@@ -38,12 +38,13 @@ type RowsProps = Pick<Props, 'onChoose'> & {
 /** Apart from the search box, so that a keystroke redraws it only when the results change. */
 const ClientRows = memo(function Rows({
   clients,
-  height,
+  fontScale,
   instead,
   onChoose,
   onNearEnd,
   scroller,
 }: RowsProps) {
+  const height = rowHeight(fontScale);
   return (
     <FlatList
       ref={scroller}
@@ -51,7 +52,7 @@ const ClientRows = memo(function Rows({
       // Rows are reused by position, which costs less than building new ones.
       keyExtractor={(_, index) => String(index)}
       renderItem={({item}) => (
-        <ClientRow client={item} height={height} onPress={onChoose} />
+        <ClientRow client={item} fontScale={fontScale} onPress={onChoose} />
       )}
       getItemLayout={(_, index) => ({
         index,
@@ -80,11 +81,10 @@ const ClientRows = memo(function Rows({
 
 /** Clients by last visit, filtered as the practitioner types. */
 export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
-  const window = useWindowDimensions();
-  const height = rowHeight(window.fontScale);
+  const {height, fontScale} = useWindowDimensions();
   // A keystroke draws one screenful. More rows come only with scrolling.
   const screenful =
-    Math.ceil((window.height - ABOVE_ROWS) / height) +
+    Math.ceil((height - ABOVE_ROWS) / rowHeight(fontScale)) +
     Number(Boolean(exceptId));
   const {query, search: ask, ...list} = useClientList(screenful);
   const clients = useMemo(
@@ -126,7 +126,7 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
       {children}
       <View aria-busy={list.isBehind} style={styles.fill}>
         <ClientRows
-          {...{clients, height, onChoose, onNearEnd, scroller}}
+          {...{clients, fontScale, onChoose, onNearEnd, scroller}}
           instead={clients.length > 0 ? null : nothing()}
         />
       </View>
