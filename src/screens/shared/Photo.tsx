@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useDeferredValue, useState, type ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon, type IconName} from '../../components/Icon';
 import {Picture} from '../../components/Picture';
@@ -18,41 +18,46 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A stored photo's thumbnail. */
-export function Photo({
-  storageKey,
-  uri: unsaved,
-  icon = 'front-hand',
-  label,
-  resizeMode,
-  style,
-  children,
-}: Props) {
-  const styles = useStyles();
+type ContentProps = Omit<Props, 'label' | 'style'>;
+
+const Absent = ({icon}: {icon: IconName}) => (
+  <Icon name={icon} size={28} tone="primaryText" />
+);
+
+function Found({storageKey, uri: unsaved, resizeMode, children}: ContentProps) {
   const stored = usePhotoUri(storageKey, 'thumb');
   const [broken, setBroken] = useState<string>();
   const uri = unsaved ?? stored.data;
-  const missing = Boolean(stored.error) || (Boolean(uri) && uri === broken);
+  if (uri ? uri === broken : stored.error) {
+    return <Absent icon="image-not-supported" />;
+  }
+  return (
+    uri && (
+      <>
+        <Picture uri={uri} fit={resizeMode} onError={() => setBroken(uri)} />
+        {children}
+      </>
+    )
+  );
+}
+
+/** The file is looked for after the text around it has been drawn. */
+function Content({icon = 'front-hand', ...photo}: ContentProps) {
+  const wanted = photo.uri ?? photo.storageKey;
+  const due = useDeferredValue(wanted, null) === wanted;
+  return wanted ? due && <Found {...photo} /> : <Absent icon={icon} />;
+}
+
+/** A stored photo's thumbnail. */
+export function Photo({label, style, ...content}: Props) {
+  const styles = useStyles();
   return (
     <View
       {...(label
         ? {accessible: true, role: 'img', 'aria-label': label}
         : {'aria-hidden': true})}
       style={[styles.box, style]}>
-      {uri && !missing ? (
-        <>
-          <Picture uri={uri} fit={resizeMode} onError={() => setBroken(uri)} />
-          {children}
-        </>
-      ) : (
-        (missing || !storageKey) && (
-          <Icon
-            name={missing ? 'image-not-supported' : icon}
-            size={28}
-            tone="primaryText"
-          />
-        )
-      )}
+      <Content {...content} />
     </View>
   );
 }
