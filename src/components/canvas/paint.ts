@@ -23,30 +23,37 @@ import type {CanvasShape} from './shapes';
 /** Shapes, recorded as they lie in one viewport. */
 export type Drawing = {picture: SkPicture; viewport: Viewport};
 
-function newPaint(color: string, style: PaintStyle) {
+/** A pen of this width, or a fill without one. */
+function newPaint(color: string, width: number) {
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
-  paint.setStyle(style);
+  if (width > 0) {
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeWidth(width);
+    // Rounding is costly, and shows only on a wide stroke.
+    paint.setStrokeCap(width > 5 ? StrokeCap.Round : StrokeCap.Square);
+    paint.setStrokeJoin(width > 5 ? StrokeJoin.Round : StrokeJoin.Bevel);
+  }
   return paint;
 }
 
-// There are a few dozen, and making one for each shape would take much of a frame.
-const paints = new Map<string, SkPaint>();
+// Setting up a paint for each shape would take much of a frame. Rounded widths keep them few.
+const paints = new Map<string, SkPaint[]>();
+const STEPS_PER_POINT = 4;
 
-function inColor(color: string, style = PaintStyle.Fill) {
-  const paint = paints.get(style + color) ?? newPaint(color, style);
-  paints.set(style + color, paint);
-  return paint;
+function inColor(color: string, width = 0) {
+  if (!paints.has(color)) {
+    paints.set(color, []);
+  }
+  const steps = Math.round(width * STEPS_PER_POINT);
+  return (paints.get(color)![steps] ??= newPaint(
+    color,
+    steps / STEPS_PER_POINT,
+  ));
 }
 
-function pen({color, width}: {color: string; width: number}) {
-  const paint = inColor(color, PaintStyle.Stroke);
-  paint.setStrokeWidth(width);
-  // Rounding is costly, and shows only on a wide stroke.
-  paint.setStrokeCap(width > 5 ? StrokeCap.Round : StrokeCap.Square);
-  paint.setStrokeJoin(width > 5 ? StrokeJoin.Round : StrokeJoin.Bevel);
-  return paint;
-}
+const pen = ({color, width}: {color: string; width: number}) =>
+  inColor(color, width);
 
 type Stroke = CanvasShape & {kind: 'stroke'};
 
