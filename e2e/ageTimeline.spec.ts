@@ -94,6 +94,11 @@ test('pins are set, dragged and removed, and never dropped silently', async ({
   await openPalm(imageId);
   await button(page, 'Edit life line').click();
   await radio(page, 'Ages').click();
+  const lengthShown = async () =>
+    (await centreOf(marker(page, 100))).y - (await centreOf(marker(page, 0))).y;
+  const framed = await lengthShown();
+  await button(page, 'Whole photo').click();
+  expect(framed).toBeGreaterThan(1.2 * (await lengthShown()));
 
   await tapPhoto(page, portrait, places([0.5, 0.5]));
   await button(page, 'Pin Marriage, age 28').click();

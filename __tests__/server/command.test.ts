@@ -106,8 +106,8 @@ test('the browser build is served compressed, cached by name, under a strict pol
   assert.equal(missing.headers.get('cache-control'), 'no-store');
   assert.ok((await server.get('/..%2fprivate.txt')).status >= 400);
   const user = await server.signIn();
-  assert.equal(
-    (await user.get('/me')).headers.get('cache-control'),
-    'no-store',
-  );
+  const {headers: signedIn} = await user.get('/me');
+  assert.equal(signedIn.get('cache-control'), 'no-store');
+  assert.equal(signedIn.get('x-content-type-options'), 'nosniff');
+  assert.match(signedIn.get('strict-transport-security'), /max-age/);
 });

@@ -91,6 +91,16 @@ test('a visit that the server never takes stops counting', async () => {
   assert.deepEqual(await phone.names(), ['Late', 'Early']);
 });
 
+test('waiting work goes by the name that its client has now', async () => {
+  const phone = await offlinePhone();
+  const {clientId} = await phone.records.addPhoto(phone.photo());
+  await phone.edit('client', clientId, {name: 'Asha'});
+  assert.deepEqual(
+    (await phone.sync.uploads()).map(({client}) => client.name),
+    ['Asha', 'Asha', 'Asha'],
+  );
+});
+
 test('several edits are saved together or not at all', async () => {
   const phone = await offlinePhone();
   await assert.rejects(

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {handNames} from '../../../rules/labels';
 import {otherHand, type Hand} from '../../../rules/records';
@@ -26,12 +27,18 @@ export function SavedPanel({saved, onOtherHand, onDetails, onDone}: Props) {
   const {records} = useServices();
   const {run} = useTask('The hand was not saved');
   const isDraft = useRecord('client', saved.clientId).data?.isDraft ?? true;
-  const hand = useRecord('image', saved.imageId).data?.hand ?? 'unknown';
+  const stored = useRecord('image', saved.imageId).data?.hand ?? 'unknown';
+  // “Other hand” can be tapped before the choice is on disk.
+  const [saving, setSaving] = useState<Hand>();
+  const hand = saving ?? stored;
   const uri = usePhotoUri(saved.imageId, 'full').data;
-  const setHand = (chosen: Hand) =>
-    run(() =>
+  async function setHand(chosen: Hand) {
+    setSaving(chosen);
+    await run(() =>
       records.save({kind: 'image', id: saved.imageId, fields: {hand: chosen}}),
     );
+    setSaving(undefined);
+  }
 
   return (
     <View style={[StyleSheet.absoluteFill, {backgroundColor: palette.photo}]}>

@@ -4,6 +4,7 @@ import type {Upload} from '../../types/sync';
 import {Problem} from '../../utils/problem';
 import {creates, type Queued} from '../records/operations';
 import {dependentsOf, findOperations} from '../records/outbox';
+import {getRecord} from '../records/queries';
 import {dequeue, dropUnacknowledged, setFailure} from '../records/rows';
 import type {Sql} from '../records/store';
 import type {SyncContext} from './context';
@@ -43,16 +44,19 @@ function titleOf({type, kind, subject: {record}}: Queued) {
   }
 }
 
-const describe = (operation: Queued): Upload => ({
-  id: operation.id,
-  recordId: operation.recordId,
-  title: titleOf(operation),
-  client: operation.subject.clientId
-    ? {name: operation.subject.clientName}
-    : null,
-  isPhoto: operation.type === 'photo' || operation.type === 'face',
-  failure: operation.failure,
-});
+async function describe(sql: Sql, operation: Queued): Promise<Upload> {
+  const {clientId, clientName} = operation.subject;
+  // A draft has often been named since its photo was queued.
+  const client = clientId && (await getRecord(sql, 'client', clientId));
+  return {
+    id: operation.id,
+    recordId: operation.recordId,
+    title: titleOf(operation),
+    client: clientId ? {name: client ? client.name : clientName} : null,
+    isPhoto: operation.type === 'photo' || operation.type === 'face',
+    failure: operation.failure,
+  };
+}
 
 async function count(sql: Sql) {
   const [counts] = await sql<
@@ -75,15 +79,17 @@ export function createUploads({store, files}: SyncContext, engine: Engine) {
     /** The failed ones first, then the next to go. */
     uploads: () =>
       store.read(async sql =>
-        [
-          ...(await findOperations(
-            sql,
-            'failure IS NOT NULL',
-            [],
-            MOST_LISTED,
-          )),
-          ...(await findOperations(sql, 'failure IS NULL', [], MOST_LISTED)),
-        ].map(describe),
+        Promise.all(
+          [
+            ...(await findOperations(
+              sql,
+              'failure IS NOT NULL',
+              [],
+              MOST_LISTED,
+            )),
+            ...(await findOperations(sql, 'failure IS NULL', [], MOST_LISTED)),
+          ].map(operation => describe(sql, operation)),
+        ),
       ),
 
     /** Tries again at once, including the refused work of one record or client, or of all. */

@@ -32,6 +32,9 @@ import {lineColors, photoColors} from '../../../theme/lines';
 import {useCanvasPhoto, type Palm} from '../usePalm';
 import {heldAt, tappedAt, type Moved, type Tapped} from './editorTouches';
 import {hintFor, type Step} from './steps';
+import {useStepFocus} from './useStepFocus';
+
+const CLEAR_OF_CONTROLS = 44;
 
 type Props = {
   palm: Palm;
@@ -53,7 +56,11 @@ export function EditorCanvas({
   onTouched,
 }: Props) {
   const photo = useCanvasPhoto(image);
-  const controls = useViewport(image);
+  const controls = useViewport(
+    image,
+    useStepFocus(step, settled, image),
+    CLEAR_OF_CONTROLS,
+  );
   const [contrast, setContrast] = useState(false);
   const [dragged, setDragged] = useState<Moved | null>(null);
   const {viewport} = controls;
