@@ -12,7 +12,6 @@ import {SyncBadge} from '../shared/SyncBadge';
 
 const GAP = 8;
 const THREE_LINES = 63;
-const WIDEST_BADGE = 76;
 
 /** Every row is as tall as the next, so the list has none to measure. It includes the gap below. */
 export const rowHeight = (fontScale: number) =>
@@ -32,54 +31,55 @@ export const ClientRow = memo(function Row({
   onPress,
 }: Props) {
   const styles = useStyles();
-  const {isDraft, pendingSubmissions, phone} = client;
-  const badged = client.syncState !== 'synced';
+  const {isDraft, pendingSubmissions, phone, syncState} = client;
   const name = (
     <Text variant="title" numberOfLines={1} style={styles.name}>
       {clientName(client)}
     </Text>
   );
-  return (
-    <>
-      <Touchable
-        onPress={() => onPress(client)}
-        style={[styles.card, {height: rowHeight(fontScale) - GAP}]}>
-        <Photo
-          storageKey={client.thumbnailKey}
-          icon="person"
-          style={styles.thumbnail}
-        />
-        <View style={styles.texts}>
-          {pendingSubmissions > 0 ? (
-            <View style={styles.line}>
-              {name}
-              <Chip
-                kind="primary"
-                title={`${pendingSubmissions} new in inbox`}
-              />
-            </View>
-          ) : (
-            name
-          )}
-          {isDraft && <Chip title="Details needed" />}
-          {phone ? (
-            <Text
-              numberOfLines={1}
-              style={badged && {marginRight: WIDEST_BADGE * fontScale}}>
-              {phone}
-            </Text>
-          ) : null}
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {`Last visit ${localDayText(client.lastVisitAt)}`}
-          </Text>
-        </View>
-      </Touchable>
-      {badged && (
-        <View style={styles.badge}>
-          <SyncBadge kind="client" record={client} />
-        </View>
-      )}
-    </>
+  const badge = syncState !== 'synced' && (
+    <SyncBadge kind="client" record={client} />
+  );
+  const failed = syncState === 'failed';
+  const row = (
+    <Touchable
+      onPress={() => onPress(client)}
+      style={[
+        styles.card,
+        failed && styles.besideRetry,
+        {height: rowHeight(fontScale) - GAP},
+      ]}>
+      <Photo
+        storageKey={client.thumbnailKey}
+        icon="person"
+        style={styles.thumbnail}
+      />
+      <View style={styles.texts}>
+        {pendingSubmissions > 0 ? (
+          <View style={styles.line}>
+            {name}
+            <Chip kind="primary" title={`${pendingSubmissions} new in inbox`} />
+          </View>
+        ) : (
+          name
+        )}
+        {isDraft && <Chip title="Details needed" />}
+        {phone ? <Text numberOfLines={1}>{phone}</Text> : null}
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
+          {`Last visit ${localDayText(client.lastVisitAt)}`}
+        </Text>
+      </View>
+      {!failed && badge}
+    </Touchable>
+  );
+  // A failed upload's badge is a button, and cannot be inside another.
+  return failed ? (
+    <View>
+      {row}
+      <View style={styles.retry}>{badge}</View>
+    </View>
+  ) : (
+    row
   );
 });
 
@@ -104,7 +104,8 @@ const useStyles = themed(palette => ({
     gap: 6,
   },
   name: {flexShrink: 1},
-  badge: {
+  besideRetry: {paddingRight: 80},
+  retry: {
     position: 'absolute',
     right: 6,
     top: 0,

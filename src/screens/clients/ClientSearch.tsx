@@ -7,7 +7,13 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput,
+} from 'react-native';
 import {isBlank} from '../../../rules/text';
 import {ErrorCard, Loading, StateCard} from '../../components/States';
 import {useClientList} from '../../context/records';
@@ -35,6 +41,9 @@ type RowsProps = Pick<Props, 'onChoose'> & {
   scroller: RefObject<FlatList<ClientSummary> | null>;
 };
 
+/** A row whose place is known needs no view around it to measure. */
+const Unwrapped = ({children}: {children: ReactNode}) => children;
+
 /** Apart from the search box, so that a keystroke redraws it only when the results change. */
 const ClientRows = memo(function Rows({
   clients,
@@ -59,6 +68,7 @@ const ClientRows = memo(function Rows({
         length: height,
         offset: sizes.margin + index * height,
       })}
+      CellRendererComponent={Unwrapped}
       ListEmptyComponent={instead}
       onScroll={({
         nativeEvent: {contentOffset, contentSize, layoutMeasurement},
@@ -102,6 +112,12 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
     [ask],
   );
 
+  const input = useRef<TextInput>(null);
+  const clear = useCallback(() => {
+    input.current?.clear();
+    search('');
+  }, [search]);
+
   function nothing() {
     if (list.error) {
       return <ErrorCard error={list.error} onRetry={list.refetch} />;
@@ -115,14 +131,19 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
       <StateCard
         icon="search-off"
         message="No client has that name or number."
-        action={{title: 'Show all clients', onPress: () => search('')}}
+        action={{title: 'Show all clients', onPress: clear}}
       />
     );
   }
 
   return (
     <View style={styles.fill}>
-      <SearchBox query={query} onChange={search} />
+      <SearchBox
+        input={input}
+        filled={query !== ''}
+        onChange={search}
+        onClear={clear}
+      />
       {children}
       <View aria-busy={list.isBehind} style={styles.fill}>
         <ClientRows

@@ -1,22 +1,23 @@
-import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, type Ref} from 'react';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import {IconButton} from '../../components/Button';
 import {TextField} from '../../components/TextField';
 import {column, sizes, usePalette} from '../../theme';
 
-type Props = {query: string; onChange: (query: string) => void};
+type Props = {
+  input: Ref<TextInput>;
+  filled: boolean;
+  onChange: (query: string) => void;
+  onClear: () => void;
+};
 
-const Clear = memo(({onChange}: Pick<Props, 'onChange'>) => (
-  <IconButton
-    icon="close"
-    label="Clear"
-    tone="secondary"
-    size={20}
-    onPress={() => onChange('')}
-  />
-));
-
-export const SearchBox = memo(function Box({query, onChange}: Props) {
+/** The input keeps its own text, so that typing never waits for a render. */
+export const SearchBox = memo(function Box({
+  input,
+  filled,
+  onChange,
+  onClear,
+}: Props) {
   const palette = usePalette();
   return (
     <View
@@ -29,14 +30,24 @@ export const SearchBox = memo(function Box({query, onChange}: Props) {
         label="Search"
         icon="search"
         placeholder="Name or phone"
-        value={query}
+        ref={input}
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
         containerStyle={styles.field}
-        accessory={query !== '' && <Clear onChange={onChange} />}
+        accessory={
+          filled && (
+            <IconButton
+              icon="close"
+              label="Clear"
+              tone="secondary"
+              size={20}
+              onPress={onClear}
+            />
+          )
+        }
       />
     </View>
   );
