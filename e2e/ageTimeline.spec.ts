@@ -100,7 +100,13 @@ test('pins are set, dragged and removed, and never dropped silently', async ({
   await button(page, 'Whole photo').click();
   expect(framed).toBeGreaterThan(1.2 * (await lengthShown()));
 
+  // The dialog opens under the finger, and the same touch must not press it.
+  await page.evaluate(() =>
+    addEventListener('click', () => (window.clicked = true), true),
+  );
   await tapPhoto(page, portrait, places([0.5, 0.5]));
+  await expect(field(page, 'Age')).toHaveValue('50');
+  expect(await page.evaluate(() => window.clicked)).toBeUndefined();
   await button(page, 'Pin Marriage, age 28').click();
   await tapPhoto(page, portrait, places([0.5, 0.8]));
   await field(page, 'Age').fill('20');

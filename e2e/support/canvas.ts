@@ -57,7 +57,7 @@ export async function wholePhotoMap(page: Page, photo: Size) {
 export async function tapPhoto(page: Page, photo: Size, points: PhotoPoint[]) {
   for (const point of points) {
     const {x, y} = (await wholePhotoMap(page, photo))(point);
-    await page.mouse.click(x, y);
+    await page.touchscreen.tap(x, y);
   }
 }
 

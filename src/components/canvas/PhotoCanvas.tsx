@@ -43,7 +43,7 @@ export function PhotoCanvas({
 }: Props) {
   const image = useDecodedPhoto(photo.uri);
   const fonts = useFonts();
-  const {gesture, wheelTarget} = useCanvasGestures(touches);
+  const {gesture, touchArea} = useCanvasGestures(touches);
   // Browsers allow few WebGL contexts, so a covered screen gives up its own.
   const shown = useIsFocused() || Platform.OS !== 'web';
   const ready = image && fonts && viewport;
@@ -51,7 +51,7 @@ export function PhotoCanvas({
     <View style={styles.frame}>
       <GestureDetector gesture={gesture}>
         <View
-          ref={wheelTarget}
+          ref={touchArea}
           collapsable={false}
           accessible
           role="img"

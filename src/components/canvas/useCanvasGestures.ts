@@ -83,12 +83,12 @@ export function useCanvasGestures(touches: Touches) {
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
   }, []);
 
-  const wheelTarget = useRef<View>(null);
+  const touchArea = useRef<View>(null);
   useEffect(() => {
     if (Platform.OS !== 'web') {
       return;
     }
-    const element = wheelTarget.current as unknown as HTMLElement;
+    const element = touchArea.current as unknown as HTMLElement;
     function onWheel(event: WheelEvent) {
       event.preventDefault();
       const {left, top} = element.getBoundingClientRect();
@@ -100,8 +100,15 @@ export function useCanvasGestures(touches: Touches) {
     }
     // React's own wheel listener is passive, and would let the page zoom too.
     element.addEventListener('wheel', onWheel, {passive: false});
-    return () => element.removeEventListener('wheel', onWheel);
+    // After a touch the browser clicks, on whatever the tap has just opened there.
+    const withoutClick = (event: TouchEvent) =>
+      event.cancelable && event.preventDefault();
+    element.addEventListener('touchend', withoutClick);
+    return () => {
+      element.removeEventListener('wheel', onWheel);
+      element.removeEventListener('touchend', withoutClick);
+    };
   }, []);
 
-  return {gesture, wheelTarget};
+  return {gesture, touchArea};
 }
