@@ -11,7 +11,7 @@ import {
 } from './geometry';
 import type {Size, TracedLine, Viewport} from './geometry';
 import {lineName} from './labels';
-import {otherHand, type LineType, type PhotoPoint} from './records';
+import {hands, otherHand, type LineType, type PhotoPoint} from './records';
 import {comparePhotos, type DatedPhoto} from './timeline';
 
 type Measured = Size & {reference: PhotoPoint[] | null};
@@ -52,19 +52,19 @@ export function firstPair<Photo extends DatedPhoto>(
   imageId?: string,
 ): Pair<Photo> | null {
   const inOrder = [...photos].sort(comparePhotos);
-  const latestWith = (pairing: Pairing) =>
-    // The latest photo of a hand has a partner whenever any photo of that hand has.
-    [...inOrder]
-      .reverse()
-      .find(
-        (each, index, all) =>
-          all.findIndex(({hand}) => hand === each.hand) === index &&
-          pairWith(each, photos, pairing),
-      );
+  // The latest photo of a hand has a partner whenever any photo of that hand has.
+  const latest = hands
+    .flatMap(hand => inOrder.filter(each => each.hand === hand).slice(-1))
+    .sort((a, b) => comparePhotos(b, a));
+  // Two photos of unknown hands may well be a left and a right.
+  const known = latest.filter(({hand}) => hand !== 'unknown');
+  const withPartner = (among: Photo[], pairing: Pairing) =>
+    among.find(each => pairWith(each, photos, pairing));
   const photo =
     inOrder.find(({id}) => id === imageId) ??
-    latestWith('time') ??
-    latestWith('hands') ??
+    withPartner(known, 'time') ??
+    withPartner(known, 'hands') ??
+    withPartner(latest, 'time') ??
     inOrder.at(-1);
   const other = inOrder.filter(each => each !== photo).at(-1);
   if (!photo || !other) {

@@ -149,6 +149,8 @@ describe('comparing', () => {
     assert.equal(firstPair(photos.slice(0, 1)), null);
     const withStray = [...photos, photo('f', 'unknown', '2026-01-01')];
     assert.deepEqual(firstPair(withStray), photos.slice(3));
+    const withTwo = [...withStray, photo('g', 'unknown', '2026-06-01')];
+    assert.deepEqual(firstPair(withTwo), photos.slice(3));
   });
 
   const near = {...size, reference: across(0.1, 0.9)};
