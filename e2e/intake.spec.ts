@@ -56,12 +56,14 @@ test('check 7: the third upload to a link for two is refused, and the inbox show
   await client
     .getByLabel('Add right hand photos')
     .setInputFiles(file('c.jpg', await jpeg()));
+  await expect(client.getByText(/1 photo too many/)).toBeInViewport();
   await button(client, 'Send photos').click();
   await expect(results(client)).toHaveText([
     'Sent',
     'Sent',
     'Upload limit reached',
   ]);
+  await expect(client.getByText('2 photos sent, 1 not sent.')).toBeInViewport();
   await client.reload();
   await expect(client.getByText('Upload limit reached')).toBeVisible();
   await client.close();

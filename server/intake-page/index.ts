@@ -66,8 +66,10 @@ export const uploadPage = (displayName: string, slots: number) =>
 </section>
 ${handSection('left')}
 ${handSection('right')}
-<button id="send" disabled>Send photos</button>
-<p id="summary" role="status"></p>
+<footer data-slots="${slots}">
+  <p id="summary" role="status"></p>
+  <button id="send" disabled>Send photos</button>
+</footer>
 <template><li>
   <span class="preview"><img alt="" decoding="async"></span>
   <div><p class="name"></p><p class="result" aria-live="polite"></p><progress></progress></div>

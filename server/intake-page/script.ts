@@ -11,6 +11,7 @@ const STALL_MS = 90000;
 const photos = [];
 const send = document.getElementById('send');
 const summary = document.getElementById('summary');
+const footer = document.querySelector('footer');
 const count = state => photos.filter(photo => photo.state === state).length;
 const counted = n => n + (n === 1 ? ' photo' : ' photos');
 
@@ -27,7 +28,11 @@ function summarise() {
   const settled = count('sending') + count('ready') === 0;
   send.disabled = count('sending') > 0 || count('ready') + count('failed') === 0;
   send.textContent = settled && count('failed') ? 'Try again' : 'Send photos';
-  summary.textContent = !settled || photos.length === 0 ? ''
+  const extra = count('ready') + count('sending') + count('sent') - footer.dataset.slots;
+  footer.className = photos.length > 0 ? 'needed' : '';
+  summary.textContent = extra > 0 && count('ready') > 0 && count('sending') === 0
+    ? 'That is ' + counted(extra) + ' too many for this link. Remove any that matter least.'
+    : !settled || photos.length === 0 ? ''
     : unsent ? counted(count('sent')) + ' sent, ' + unsent + ' not sent.'
     : counted(count('sent')) + ' sent. Thank you. You can close this page.';
 }

@@ -22,7 +22,7 @@ body {
 header { background: #1976d2; color: #fff; }
 header > div, main { max-width: 560px; margin: auto; }
 header > div { padding: 18px 25px; }
-main { padding: 0 10px 20px; }
+main { padding: 0 10px; }
 h1, h2, p, ul { margin: 0; padding: 0; }
 h1 { font-size: 1.25rem; }
 h2 { font-size: 1rem; }
@@ -61,8 +61,9 @@ button {
 }
 li button { flex: none; font-size: 1.5rem; }
 #send { width: 100%; min-height: 48px; background: #1976d2; color: #fff; font-weight: 500; }
-#send:enabled { position: sticky; bottom: 10px; }
-#summary { margin: 10px 15px; text-align: center; }
+footer { padding: 10px 0; bottom: 0; background: var(--ground); }
+footer.needed { position: sticky; }
+#summary:not(:empty) { margin: 0 15px 10px; text-align: center; font-weight: 500; }
 button:active, .add:active { opacity: .6; }
 button:disabled { opacity: .4; cursor: default; }
 `;
