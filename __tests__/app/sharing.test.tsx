@@ -59,7 +59,7 @@ test('turning contribution off while offline says that it is still shared', asyn
   await press('Contribute palm images', 'switch');
   await screen.findByText(/A palm can identify a person/);
   await press('Contribute');
-  await screen.findByText(/Shared with the community pool/);
+  await screen.findByText(/In the community pool now/);
 
   app.setOnline(false);
   await press('Contribute palm images', 'switch');

@@ -22,11 +22,12 @@ import {ConflictNotice} from '../shared/ConflictNotice';
 import {Photo} from '../shared/Photo';
 import {SyncBadge} from '../shared/SyncBadge';
 
-function facts({birthDate, dominantHand}: Client) {
+function facts({birthDate, dominantHand, contributeEnabled}: Client) {
   const age = ageOn(birthDate, today());
   return [
     birthDate && age && `Age ${ageText(age)}, born ${dateText(birthDate)}`,
     dominantHand && (dominantHand === 'left' ? 'Left-handed' : 'Right-handed'),
+    contributeEnabled && 'Palms shared with the community pool',
   ]
     .filter(Boolean)
     .join('\n');

@@ -30,7 +30,7 @@ export function ContributeToggle({clientId}: {clientId: string}) {
       return 'Save the client first.';
     }
     if (client.contributeEnabled) {
-      return 'Shared with the community pool, without name or face.';
+      return 'In the community pool now, without name or face. This switch needs no Save.';
     }
     return withdrawing
       ? 'Still shared until you reconnect'

@@ -74,12 +74,14 @@ export function SinceStrip({
             onPress={() => navigation.navigate('Compare', {clientId})}
           />
         )}
-        <Button
-          kind="clear"
-          icon="south"
-          title="Jump to latest"
-          onPress={onJump}
-        />
+        {entries.length > 1 && (
+          <Button
+            kind="clear"
+            icon="south"
+            title="Jump to latest"
+            onPress={onJump}
+          />
+        )}
       </View>
     </View>
   );
@@ -98,6 +100,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
+    minHeight: sizes.margin,
     marginRight: -sizes.margin,
   },
 });
