@@ -75,6 +75,33 @@ describe('the view', () => {
       },
     ));
 
+  test('events close in age keep their icons beside a neighbouring line, with no age on a tie', () => {
+    const scale = {maxAge: 100, interval: 5};
+    const moments = [24, 27, 32, 34].map(age => ({
+      id: String(age),
+      ages: {min: age, max: age},
+    }));
+    const traces = [
+      g.traceOf(timed(at([0.5, 0.1], [0.5, 0.9]), scale), portrait, moments),
+      g.traceOf(timed(at([0.43, 0.1], [0.43, 0.9]), scale), portrait),
+    ];
+    const labels = g.layOutLabels(traces, zoom(portrait, 1));
+    const badges = labels.filter(({kind}) => kind === 'moment');
+    assert.equal(badges.length, moments.length);
+    for (const {anchor, box} of badges) {
+      const middle = {
+        ...g.between(anchor, g.centreOf(box), 0.5),
+        width: 0,
+        height: 0,
+      };
+      assert.ok(
+        !labels.some(
+          label => label.kind === 'age' && overlap(label.box, middle),
+        ),
+      );
+    }
+  });
+
   test('with interval 1, labels come closer in years as the zoom deepens', () => {
     const line = timed(at([0.5, 0.1], [0.5, 0.9]), {maxAge: 100, interval: 1});
     const trace = g.traceOf(line, portrait);

@@ -7,3 +7,4 @@ export * from './point';
 export * from './presets';
 export * from './trace';
 export * from './viewport';
+export {centreOf} from './room';

@@ -3,7 +3,7 @@ import {placeAt} from './path';
 import type {Place} from './path';
 import {isWithin, opposite, squareTo} from './point';
 import type {Box, Direction, Point, Size} from './point';
-import {boxBeside, Room} from './room';
+import {boxBeside, centreOf, Room} from './room';
 import type {Moment, Tick, Trace, TracedLine} from './trace';
 import {toView} from './viewport';
 import type {Viewport} from './viewport';
@@ -183,7 +183,7 @@ export function layOutLabels<M extends Moment>(
         ? textSize(text)
         : {width: labelSizes.badge, height: labelSizes.badge};
       const ways = [...fanOf(opposite(side)), ...(urgent ? [side] : [])];
-      const reach = {gaps: [10, 24, 38, 52], must: urgent};
+      const reach = {gaps: [10, 24, 38, 52, 66, 80], must: urgent};
       if (!add(line, {kind: 'moment', moment}, placed, size, ways, reach)) {
         full.add(place);
       }
@@ -197,10 +197,12 @@ export function layOutLabels<M extends Moment>(
   lines.forEach(line => addMoments(line, true));
   roomy.forEach(addKeyAges);
   lines.filter(() => named).forEach(addName);
-  const addEvents = (line: Line) => addMoments(line, false);
-  // A line by itself has a side for its events, which no age should take first.
-  const passes =
-    lines.length === 1 ? [addEvents, addOtherAges] : [addOtherAges, addEvents];
-  passes.forEach(pass => roomy.forEach(pass));
+  // An age can be counted from its neighbours; an event cannot.
+  roomy.forEach(line => addMoments(line, false));
+  // An age on an event's tie would read as that event's.
+  labels
+    .filter(({kind}) => kind === 'moment')
+    .forEach(({anchor, box}) => room.ink([anchor, centreOf(box)]));
+  roomy.forEach(addOtherAges);
   return labels;
 }

@@ -1,4 +1,4 @@
-import {between, distance, isWithin} from './point';
+import {between, distance, isWithin, point} from './point';
 import type {Box, Direction, Point, Size} from './point';
 
 const cell = 3;
@@ -18,6 +18,9 @@ export function boxBeside(
     height,
   };
 }
+
+export const centreOf = ({x, y, width, height}: Box) =>
+  point<'view'>(x + width / 2, y + height / 2);
 
 /** Keeps track of the free parts of a frame, on a grid, so that its cost depends on the frame alone. */
 export class Room {
@@ -48,12 +51,12 @@ export class Room {
 
   /** Takes the first free box that covers no line; failing that and if it `must`, the first free one. */
   take(choices: Box[], must = false): Box | undefined {
-    const free = choices.filter(
-      box => this.holds(box) && !this.touches(this.taken, box),
-    );
+    const isFree = (box: Box) =>
+      this.holds(box) && !this.touches(this.taken, box);
     const box =
-      free.find(choice => !this.touches(this.inked, choice)) ??
-      (must ? free[0] : undefined);
+      choices.find(
+        choice => isFree(choice) && !this.touches(this.inked, choice),
+      ) ?? (must ? choices.find(isFree) : undefined);
     if (box) {
       this.block(box);
     }

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path, Rect, Text} from 'react-native-svg';
 import {
+  centreOf,
   clamp,
   labelSizes,
   layOutLabels,
@@ -9,7 +10,7 @@ import {
   wholePhoto,
 } from '../../rules/geometry';
 import type {TracedLine} from '../../rules/geometry';
-import {centreOf, labelShapes, lineShapes} from './lineShapes';
+import {labelShapes, lineShapes} from './lineShapes';
 import type {Shape} from './lineShapes';
 
 type Props = {

@@ -1,9 +1,9 @@
 import {
+  centreOf,
   clamp,
   isWithin,
   labelSizes,
   moved,
-  point,
   squareTo,
   toView,
 } from '../../rules/geometry';
@@ -75,9 +75,6 @@ export function lineShapes(
       .flatMap(tick => dot(toView(viewport, tick.at), 4, photoColors.light)),
   ];
 }
-
-export const centreOf = ({x, y, width, height}: Box) =>
-  point<'view'>(x + width / 2, y + height / 2);
 
 /** The dark edge that shows a light label on pale skin. */
 const edgeOf = ({x, y, width, height}: Box): Shape => ({

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {boundsOf, wholePhoto} from '../../../rules/geometry';
-import type {Box, Size, Trace} from '../../../rules/geometry';
+import {boundsOf, toView, wholePhoto} from '../../../rules/geometry';
+import type {Box, Path, Size, Trace, Viewport} from '../../../rules/geometry';
 import {sizes} from '../../theme';
 import {photoColors} from '../../theme/lines';
 import {Icon, type IconName} from '../Icon';
@@ -93,7 +93,7 @@ export const Caption = ({
   edge,
   children,
 }: {
-  edge: 'top' | 'bottom';
+  edge: 'top' | 'belowTools' | 'bottom';
   children: string;
 }) => (
   <View style={[styles.caption, styles[edge]]}>
@@ -117,12 +117,23 @@ export const underCaption = (text: string): Box => ({
   height: 36,
 });
 
-export const underHint = (frame: Size): Box => ({
-  x: 0,
-  y: frame.height - 33,
-  width: frame.width,
-  height: 33,
-});
+const HINT_HEIGHT = 33;
+
+/** A hint goes at the foot, unless a line that runs down to the wrist ends there and the top is free. */
+export function hintPlace({points}: Path, viewport: Viewport) {
+  const {width, height} = viewport.frame;
+  const band = (y: number): Box => ({x: 0, y, width, height: HINT_HEIGHT});
+  const isFree = ({y}: Box) =>
+    points.every(
+      each =>
+        Math.abs(toView(viewport, each).y - y - HINT_HEIGHT / 2) >
+        HINT_HEIGHT * 0.75,
+    );
+  const [top, foot] = [band(sizes.touch), band(height - HINT_HEIGHT)];
+  return !isFree(foot) && isFree(top)
+    ? ({edge: 'belowTools', box: top} as const)
+    : ({edge: 'bottom', box: foot} as const);
+}
 
 const styles = StyleSheet.create({
   tools: {position: 'absolute', top: 0, right: 0, flexDirection: 'row'},
@@ -138,6 +149,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   top: {top: 9, left: 6, marginRight: 3 * sizes.touch + 6},
+  belowTools: {top: sizes.touch, alignSelf: 'center', marginHorizontal: 6},
   figure: {fontSize: 13},
   bottom: {bottom: 6, alignSelf: 'center', marginHorizontal: 6},
 });

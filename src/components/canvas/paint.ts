@@ -12,10 +12,10 @@ import type {
   SkPath,
   SkPicture,
 } from '@shopify/react-native-skia';
-import {labelSizes} from '../../../rules/geometry';
+import {centreOf, labelSizes} from '../../../rules/geometry';
 import type {Box, Viewport} from '../../../rules/geometry';
 import {photoColors} from '../../theme/lines';
-import {centreOf, overscan} from '../lineShapes';
+import {overscan} from '../lineShapes';
 import {iconSize} from './assets';
 import type {Fonts} from './assets';
 import type {CanvasShape} from './shapes';

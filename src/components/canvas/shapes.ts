@@ -1,4 +1,5 @@
 import {
+  centreOf,
   isWithin,
   labelSizes,
   layOutLabels,
@@ -22,13 +23,7 @@ import type {LifeMoment} from '../../../rules/moments';
 import {eventLooks} from '../../theme/eventLooks';
 import {photoColors} from '../../theme/lines';
 import type {IconName} from '../Icon';
-import {
-  cased,
-  centreOf,
-  labelShapes,
-  lineShapes,
-  overscan,
-} from '../lineShapes';
+import {cased, labelShapes, lineShapes, overscan} from '../lineShapes';
 import type {Shape} from '../lineShapes';
 
 type At = Point<'view'>;

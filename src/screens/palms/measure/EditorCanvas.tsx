@@ -10,9 +10,9 @@ import {fieldsOf, type LineDraft} from '../../../../rules/lineDraft';
 import {
   Caption,
   ContrastTool,
+  hintPlace,
   Tools,
   underCaption,
-  underHint,
   underTools,
   ZoomTool,
 } from '../../../components/canvas/CanvasControls';
@@ -125,7 +125,7 @@ export function EditorCanvas({
         covered: [
           underTools(view.frame, 2),
           underCaption(length),
-          underHint(view.frame),
+          hintPlace(edited, view).box,
         ],
         named: false,
       }).shapes,
@@ -154,7 +154,9 @@ export function EditorCanvas({
       ) : (
         <>
           {length !== '' && <Caption edge="top">{length}</Caption>}
-          {hint && <Caption edge="bottom">{hint}</Caption>}
+          {hint && viewport && (
+            <Caption edge={hintPlace(edited, viewport).edge}>{hint}</Caption>
+          )}
           <Tools>
             <ContrastTool
               on={contrast}

@@ -1,5 +1,6 @@
 import {yearAtAge} from '../../../../rules/ages';
 import {
+  centreOf,
   ageAtFraction,
   closest,
   distance,
@@ -11,7 +12,6 @@ import {
 import type {Label, Point, Viewport} from '../../../../rules/geometry';
 import type {LifeMoment} from '../../../../rules/moments';
 import type {LifeTrace} from '../../../components/canvas/shapes';
-import {centreOf} from '../../../components/lineShapes';
 
 export type AgeReading = {lineId?: string; age: number};
 /** What is being read off the palm: an age on one line, or an event on all of them. */
