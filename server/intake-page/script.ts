@@ -31,7 +31,7 @@ function summarise() {
   const extra = count('ready') + count('sending') + count('sent') - footer.dataset.slots;
   footer.className = photos.length > 0 ? 'needed' : '';
   summary.textContent = extra > 0 && count('ready') > 0 && count('sending') === 0
-    ? 'That is ' + counted(extra) + ' too many for this link. Remove any that matter least.'
+    ? 'That is ' + counted(extra) + ' too many for this link. Remove some before you send.'
     : !settled || photos.length === 0 ? ''
     : unsent ? counted(count('sent')) + ' sent, ' + unsent + ' not sent.'
     : counted(count('sent')) + ' sent. Thank you. You can close this page.';

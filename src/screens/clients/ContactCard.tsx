@@ -27,7 +27,7 @@ function facts({birthDate, dominantHand, contributeEnabled}: Client) {
   return [
     birthDate && age && `Age ${ageText(age)}, born ${dateText(birthDate)}`,
     dominantHand && (dominantHand === 'left' ? 'Left-handed' : 'Right-handed'),
-    contributeEnabled && 'Palms shared with the community pool',
+    contributeEnabled && 'Palms shared with the pool',
   ]
     .filter(Boolean)
     .join('\n');
