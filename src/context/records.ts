@@ -19,7 +19,7 @@ const noClients: ClientSummary[] = [];
 function useLocal<Data>(
   key: unknown[],
   read: () => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'placeholderData'>,
+  options?: Pick<UseQueryOptions<Data>, 'meta' | 'placeholderData' | 'select'>,
 ) {
   return useQuery({
     queryKey: [LOCAL, ...key] as readonly unknown[],
@@ -54,6 +54,9 @@ export function useProfile() {
   return useLocal(['profile'], useServices().records.profile);
 }
 
+/** What is selected is compared with the last search's, so a client found by both is not redrawn. */
+const keepUnchangedRows = (clients: ClientSummary[]) => clients;
+
 /** The clients that match, by last visit. The last results stay until the next are ready. */
 export function useClientList(firstPage: number) {
   const {records} = useServices();
@@ -63,6 +66,8 @@ export function useClientList(firstPage: number) {
     ClientSummary[]
   >(['clients', query, limit], () => records.search(query, limit), {
     placeholderData: keepPreviousData,
+    select: keepUnchangedRows,
+    meta: {urgent: true},
   });
   const clients = data ?? noClients;
   const firstPull = useSyncStatus(

@@ -1,5 +1,6 @@
 import {
   notifyManager,
+  QueryCache,
   QueryClient,
   QueryClientProvider,
   useQuery,
@@ -23,14 +24,23 @@ export const LOCAL = 'local';
 
 // Answers that arrive together, such as a screenful of thumbnails, share one render.
 const answers: (() => void)[] = [];
+const announce = () => answers.splice(0).forEach(notify => notify());
 notifyManager.setScheduler(notify => {
   if (answers.push(notify) === 1) {
-    setTimeout(() => answers.splice(0).forEach(each => each()));
+    setTimeout(announce);
   }
 });
 
 const createQueryClient = () =>
   new QueryClient({
+    queryCache: new QueryCache({
+      // Waiting for company would cost an urgent answer a frame.
+      onSuccess(_, {meta}) {
+        if (meta?.urgent) {
+          announce();
+        }
+      },
+    }),
     defaultOptions: {
       // Nothing outlives its screen, so a form never opens on an old copy.
       queries: {

@@ -117,6 +117,16 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
     input.current?.clear();
     search('');
   }, [search]);
+  const noMatch = useMemo(
+    () => (
+      <StateCard
+        icon="search-off"
+        message="No client has that name or number."
+        action={{title: 'Show all clients', onPress: clear}}
+      />
+    ),
+    [clear],
+  );
 
   function nothing() {
     if (list.error) {
@@ -125,15 +135,7 @@ export function ClientSearch({onChoose, exceptId, children, empty}: Props) {
     if (list.isPending) {
       return <Loading />;
     }
-    return isBlank(query) ? (
-      empty
-    ) : (
-      <StateCard
-        icon="search-off"
-        message="No client has that name or number."
-        action={{title: 'Show all clients', onPress: clear}}
-      />
-    );
+    return isBlank(query) ? empty : noMatch;
   }
 
   return (
